@@ -1,0 +1,43 @@
+import { joinPath } from '@/lib/path';
+
+/** A directory that the user has granted: an index root, or the destination of a copy or move. */
+export interface RootDirectory {
+  /** How `FileSource` reaches it in any later process: a tree URI, a file URI or a bookmark key. */
+  uri: string;
+  /** The name that the device shows for it. */
+  name: string;
+  /**
+   * A `/`-separated path that is equal for one directory however it was granted, and that starts
+   * with the canonical path of each ancestor.
+   */
+  canonicalPath: string;
+  /** Null where the provider exposes no file system path. */
+  fileSystemPath: string | null;
+}
+
+export interface FileLocation {
+  root: RootDirectory;
+  /** `/`-separated names, exactly as the device gave them. Empty for the root itself. */
+  relativePath: string;
+  /** The provider's id, present only where it cannot be derived from the path. */
+  documentId?: string;
+}
+
+export function getChildLocation(
+  parent: FileLocation,
+  child: { name: string; documentId?: string },
+): FileLocation {
+  return {
+    root: parent.root,
+    relativePath: joinPath(parent.relativePath, child.name),
+    documentId: child.documentId,
+  };
+}
+
+export function getCanonicalPath({ root, relativePath }: FileLocation): string {
+  return joinPath(root.canonicalPath, relativePath);
+}
+
+export function getFileSystemPath({ root, relativePath }: FileLocation): string | null {
+  return root.fileSystemPath === null ? null : joinPath(root.fileSystemPath, relativePath);
+}

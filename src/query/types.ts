@@ -1,0 +1,65 @@
+import type { FileKind } from '@/model/fileKind';
+
+/** Text, folded by `foldText`, that a folded name has to contain. Never empty. */
+export interface NameLiteral {
+  text: string;
+  isAtStart: boolean;
+  isAtEnd: boolean;
+}
+
+/** Decides a name or a directory path from its original spelling and its `foldText` form. */
+export type TextPredicate = (text: string, foldedText: string) => boolean;
+
+/**
+ * One way for a text token to match. Plain, path, wildcard and regex tokens all compile to this,
+ * so the engine knows nothing of their syntax. An entry matches when all three parts hold.
+ */
+export interface TextPattern {
+  /** Receives `/` + the parent's display path + `/`. Null accepts every directory. */
+  matchDirectory: TextPredicate | null;
+  nameLiterals: NameLiteral[];
+  /** Called only for names that hold every literal. Null when the literals decide alone. */
+  matchName: TextPredicate | null;
+}
+
+/** From `start` inclusive to `end` exclusive; either may be infinite. */
+export interface NumberRange {
+  start: number;
+  end: number;
+}
+
+export type TokenFilter =
+  | { type: 'text'; alternatives: TextPattern[] }
+  | { type: 'kind'; kinds: FileKind[] }
+  /** Each as `getExtension` returns it. */
+  | { type: 'extension'; extensions: string[] }
+  | { type: 'size'; range: NumberRange }
+  | { type: 'modified'; range: NumberRange };
+
+/** A part of the query text, from `start` inclusive to `end` exclusive. */
+export interface TokenSpan {
+  text: string;
+  start: number;
+  end: number;
+}
+
+export interface QueryToken extends TokenSpan {
+  filter: TokenFilter;
+  /** Equal for two tokens only when their filters match the same entries. */
+  cacheKey: string;
+  isNegated: boolean;
+}
+
+export interface InvalidToken extends TokenSpan {
+  /** For the user: quotes the token and gives one valid example. */
+  message: string;
+  /** While an invalid regex stands, the previous results stay on screen. */
+  isRegex: boolean;
+}
+
+export interface ParsedQuery {
+  text: string;
+  /** The tokens in effect. Incomplete and invalid ones are left out. */
+  tokens: QueryToken[];
+  invalidTokens: InvalidToken[];
+}
