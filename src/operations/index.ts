@@ -1,0 +1,1 @@
+export { createCsvReader } from './csv';
