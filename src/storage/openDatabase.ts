@@ -1,0 +1,51 @@
+import type { Database, DatabaseProvider } from '@/services';
+
+import { isCorruptionError } from './databaseErrors';
+import type { DatabaseSchema } from './schemas';
+
+class NewerSchemaError extends Error {}
+
+async function migrateDatabase(database: Database, schema: DatabaseSchema): Promise<void> {
+  const [row] = await database.selectRows<{ user_version: number }>('PRAGMA user_version');
+  const storedVersion = row?.user_version ?? 0;
+  const supportedVersion = schema.migrations.length;
+  if (storedVersion > supportedVersion) {
+    throw new NewerSchemaError(
+      `${schema.name} has schema version ${storedVersion}; this build supports up to ${supportedVersion}`,
+    );
+  }
+  await database.executeScript(schema.pragmas);
+  for (let version = storedVersion; version < supportedVersion; version++) {
+    await database.executeScript(
+      `BEGIN IMMEDIATE; ${schema.migrations[version]} PRAGMA user_version = ${version + 1}; COMMIT;`,
+    );
+  }
+}
+
+async function openAndMigrate(provider: DatabaseProvider, schema: DatabaseSchema) {
+  const database = await provider.openDatabase(schema.name);
+  try {
+    await migrateDatabase(database, schema);
+    return database;
+  } catch (error) {
+    // Closing also rolls back a migration that failed part-way.
+    await database.close();
+    throw error;
+  }
+}
+
+/** Opens the database at the current schema version, and replaces a file that is of no use. */
+export async function openDatabase(
+  provider: DatabaseProvider,
+  schema: DatabaseSchema,
+): Promise<Database> {
+  try {
+    return await openAndMigrate(provider, schema);
+  } catch (error) {
+    const isReplaceable =
+      error instanceof NewerSchemaError ? schema.isRebuildable : isCorruptionError(error);
+    if (!isReplaceable) throw error;
+    await provider.deleteDatabase(schema.name);
+    return openAndMigrate(provider, schema);
+  }
+}
