@@ -10,6 +10,9 @@ export interface NameLiteral {
 /** Decides a name or a directory path from its original spelling and its `foldText` form. */
 export type TextPredicate = (text: string, foldedText: string) => boolean;
 
+/** Returns the ranges of `text`, in its original spelling, that a pattern matched, or null. */
+export type TextLocator = (text: string) => NumberRange[] | null;
+
 /**
  * One way for a text token to match. Plain, path, wildcard and regex tokens all compile to this,
  * so the engine knows nothing of their syntax. An entry matches when all three parts hold.
@@ -20,6 +23,10 @@ export interface TextPattern {
   nameLiterals: NameLiteral[];
   /** Called only for names that hold every literal. Null when the literals decide alone. */
   matchName: TextPredicate | null;
+  /** For highlights only. Receives the same text as `matchDirectory`. */
+  locateInDirectory?: TextLocator;
+  /** For highlights only. */
+  locateInName?: TextLocator;
 }
 
 /** From `start` inclusive to `end` exclusive; either may be infinite. */

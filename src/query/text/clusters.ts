@@ -1,0 +1,43 @@
+import { COMBINING_MARKS } from './combiningMarks';
+
+const NON_PLAIN_CHARACTER = /[^ -~]/;
+
+const CODE_POINT = '(?:[\\ud800-\\udbff][\\udc00-\\udfff]|[^])';
+const HANGUL_VOWELS_AND_FINALS = '\u1160-\u11ff';
+const HALF_WIDTH_VOICING_MARKS = '\uff9e\uff9f';
+const SKIN_TONE = '\\ud83c[\\udffb-\\udfff]';
+const JOINED_EMOJI = '\\u200d(?:[\\ud800-\\udbff][\\udc00-\\udfff]|[\\u2190-\\u2bff])';
+// The lookahead spares ASCII text the scan of a class with some 200 ranges.
+const EXTENDER =
+  `(?![ -~])(?:[${COMBINING_MARKS}${HANGUL_VOWELS_AND_FINALS}${HALF_WIDTH_VOICING_MARKS}]` +
+  `|${SKIN_TONE}|${JOINED_EMOJI})`;
+const CLUSTER = `${CODE_POINT}(?:${EXTENDER})*`;
+
+const CLUSTER_PATTERN = new RegExp(CLUSTER, 'g');
+const PLAIN_RUN_OR_CLUSTER_PATTERN = new RegExp(`([ -~]+)(?!${EXTENDER})|${CLUSTER}`, 'g');
+
+/** True for printable ASCII, where each code unit is one character and folds to one. */
+export function isPlainText(text: string): boolean {
+  return !NON_PLAIN_CHARACTER.test(text);
+}
+
+/** Returns NFC. On Android `normalize` calls into Java, so plain text skips it. */
+export function composeText(text: string): string {
+  return isPlainText(text) ? text : text.normalize('NFC');
+}
+
+/**
+ * A cluster is a code point with the marks and modifiers that follow it. Normalization does not
+ * reach across clusters, so each can be folded alone.
+ */
+export function splitIntoClusters(text: string): string[] {
+  return text.match(CLUSTER_PATTERN) ?? [];
+}
+
+/** Lower-cases each run of plain text and passes every other cluster through `foldCluster`. */
+export function foldClusters(text: string, foldCluster: (cluster: string) => string): string {
+  if (isPlainText(text)) return text.toLowerCase();
+  return text.replace(PLAIN_RUN_OR_CLUSTER_PATTERN, (match, plainRun: string | undefined) =>
+    plainRun === undefined ? foldCluster(match) : plainRun.toLowerCase(),
+  );
+}
