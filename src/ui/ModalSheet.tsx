@@ -1,0 +1,119 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CORNER_RADII, PAGE_MARGIN, usePalette } from '@/theme';
+
+import { useBackButton } from './useBackButton';
+
+const MAX_HEIGHT_RATIO = 0.85;
+const MAX_WIDTH = 560;
+
+interface ModalSheetProps {
+  isOpen: boolean;
+  /** Called when the user closes the sheet, and not when `isOpen` turns false. */
+  onClose: () => void;
+  /** When false, the backdrop, a drag and Back do nothing. */
+  isDismissible?: boolean;
+  children: ReactNode;
+}
+
+/** A bottom sheet as high as its content. It keeps its last content while it slides out. */
+export function ModalSheet({ isOpen, children, ...sheetProps }: ModalSheetProps) {
+  const [shown, setShown] = useState({ isOpen: false, openCount: 0, children });
+  if (shown.isOpen !== isOpen || (isOpen && shown.children !== children)) {
+    setShown({
+      isOpen,
+      openCount: shown.openCount + (isOpen && !shown.isOpen ? 1 : 0),
+      children: isOpen ? children : shown.children,
+    });
+  }
+
+  if (shown.openCount === 0) return null;
+  // A modal that is presented again while it is closing stays closed, so each opening gets its own.
+  return (
+    <PresentedSheet key={shown.openCount} isOpen={isOpen} {...sheetProps}>
+      {shown.children}
+    </PresentedSheet>
+  );
+}
+
+function PresentedSheet({ isOpen, onClose, isDismissible = true, children }: ModalSheetProps) {
+  const palette = usePalette();
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+
+  useEffect(() => {
+    if (!isOpen) return;
+    const modal = modalRef.current;
+    Keyboard.dismiss();
+    modal?.present();
+    isPresentedRef.current = true;
+    return () => {
+      if (!isPresentedRef.current) return;
+      isPresentedRef.current = false;
+      Keyboard.dismiss();
+      modal?.dismiss();
+    };
+  }, [isOpen]);
+
+  useBackButton(isOpen, () => {
+    if (isDismissible) onClose();
+  });
+
+  function handleDismiss(): void {
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        pressBehavior={isDismissible ? 'close' : 'none'}
+        accessibilityLabel="Close"
+      />
+    ),
+    [isDismissible],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // An accessible sheet would hide its children from VoiceOver.
+      accessible={false}
+      onDismiss={handleDismiss}
+      enablePanDownToClose={isDismissible}
+      keyboardBlurBehavior="restore"
+      topInset={insets.top}
+      maxDynamicContentSize={window.height * MAX_HEIGHT_RATIO}
+      backdropComponent={renderBackdrop}
+      style={{ marginHorizontal: Math.max(0, (window.width - MAX_WIDTH) / 2) }}
+      backgroundStyle={{
+        backgroundColor: palette.container,
+        borderTopLeftRadius: CORNER_RADII.modal,
+        borderTopRightRadius: CORNER_RADII.modal,
+        borderBottomLeftRadius: 0,
+        borderBottomRightRadius: 0,
+      }}
+      handleIndicatorStyle={{ backgroundColor: palette.outline, width: 36 }}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View aria-modal style={{ paddingBottom: insets.bottom + PAGE_MARGIN }}>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
