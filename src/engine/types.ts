@@ -42,6 +42,33 @@ export interface SnapshotPart {
   data: string | Uint8Array;
 }
 
+/**
+ * Read-only access to the columns, for summaries over the whole index. Every array has an element
+ * for each row of `listVisibleRows`, and may have more. A view stays usable while the index changes.
+ */
+export interface IndexView {
+  /** Differs between two views whenever their entries or the visibility of those may differ. */
+  readonly version: number;
+  /** By row, in bytes. Negative for a directory and where the size is unknown. */
+  readonly sizes: ArrayLike<number>;
+  /** By row, an index into `FILE_KINDS`. */
+  readonly kindIds: ArrayLike<number>;
+  /** By row, an index into `extensions`. Directories have the empty extension. */
+  readonly extensionIds: ArrayLike<number>;
+  readonly extensions: readonly string[];
+  /** By row, the id of the parent directory. */
+  readonly directoryIds: ArrayLike<number>;
+  /** By directory id, `/` + display path + `/`. A directory stays here after its removal. */
+  readonly directoryPaths: readonly string[];
+  readonly foldedDirectoryPaths: readonly string[];
+  /** By directory id, the id of its parent, which is lower; -1 for the root of a volume. */
+  readonly parentDirectoryIds: readonly number[];
+  getName(row: number): string;
+  getFoldedName(row: number): string;
+  /** In ascending order. */
+  listVisibleRows(): Task<Uint32Array>;
+}
+
 /** A paused task stays valid while the index changes; its result may then omit those changes. */
 export interface SearchIndexReader {
   search(request: SearchRequest): Task<SearchResults>;
@@ -53,6 +80,9 @@ export interface SearchIndexReader {
   listRows(rows: RowSet, sortOrder: SortOrder): Task<readonly number[]>;
   /** Drops the rows that have been removed or hidden since `rows` was made. */
   retainVisibleRows(rows: RowSet): RowSet;
+  /** Counts the matches on one volume as if it were visible. */
+  countVolumeMatches(tokens: readonly QueryToken[], volumeId: string): Task<number>;
+  getView(): IndexView;
 }
 
 /** At most one of these tasks runs at a time. The index is searchable wherever one pauses. */
@@ -67,3 +97,5 @@ export interface SearchIndexWriter {
   /** Fills an empty index; call `setVolumes` next. False, and still empty, if `parts` is damaged. */
   restoreSnapshot(parts: readonly SnapshotPart[]): Task<boolean>;
 }
+
+export interface SearchIndex extends SearchIndexReader, SearchIndexWriter {}
