@@ -1,1 +1,12 @@
-export { createCsvReader } from './csv';
+export { createCsvFileName, createCsvReader } from './csv';
+export { MAX_NAME_BYTE_COUNT, splitName } from './fileName';
+export { prepareEntries } from './handoff';
+export { verifyEntry } from './liveEntry';
+export { diagnoseFailure, throwIfCancelled, type FailureReason } from './operationError';
+export { mergeRemovalResults, removeEntries, type RemovalResult } from './removal';
+export { planRemoval, type RemovalPlan, type RemovalTarget } from './removalPlan';
+export { renameEntry, type RenameOutcome } from './rename';
+export { readEntries } from './selection';
+export { transferEntries, type TransferResult } from './transfer';
+export type { TransferMode } from './treeTransfer';
+export type * from './types';

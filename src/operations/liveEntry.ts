@@ -1,0 +1,96 @@
+import { getBaseName, getParentPath } from '@/lib/path';
+import type { FileEntry } from '@/model/fileEntry';
+import { getChildLocation, type FileLocation } from '@/model/fileLocation';
+import type { EntryStat, FileSource } from '@/services';
+
+import { getByteCount, MAX_NAME_BYTE_COUNT } from './fileName';
+import { assertRootAvailable, getFailureReason, OperationError } from './operationError';
+import type { OperationContext } from './types';
+
+/** An entry as it is on the device now, which the index may not know yet. */
+export interface LiveEntry {
+  location: FileLocation;
+  stat: EntryStat;
+}
+
+export function getParentLocation({ root, relativePath }: FileLocation): FileLocation {
+  return { root, relativePath: getParentPath(relativePath) };
+}
+
+function getPlaceholderLocation(location: FileLocation): FileLocation {
+  const name = `.${getBaseName(location.relativePath)}.icloud`;
+  return getChildLocation(getParentLocation(location), { name });
+}
+
+async function statPlaceholder(
+  fileSource: FileSource,
+  location: FileLocation,
+): Promise<LiveEntry | null> {
+  const placeholder = getPlaceholderLocation(location);
+  const canExist =
+    location.documentId === undefined &&
+    getByteCount(getBaseName(placeholder.relativePath)) <= MAX_NAME_BYTE_COUNT;
+  const stat = canExist ? await fileSource.statEntry(placeholder) : null;
+  return stat === null ? null : { location: placeholder, stat };
+}
+
+/** Finds `location` or its iCloud placeholder. Rejects with `missing` only on an available root. */
+export async function findLiveEntry(
+  fileSource: FileSource,
+  location: FileLocation,
+): Promise<LiveEntry> {
+  const stat = await fileSource.statEntry(location);
+  const liveEntry =
+    stat === null ? await statPlaceholder(fileSource, location) : { location, stat };
+  if (liveEntry !== null) return liveEntry;
+  await assertRootAvailable(fileSource, location.root);
+  throw new OperationError('missing', `"${location.relativePath}" does not exist.`);
+}
+
+/** Like `findLiveEntry` for a search result. A result that is missing leaves the index. */
+export async function verifyEntry(
+  { fileSource, reporter }: OperationContext,
+  entry: FileEntry,
+): Promise<LiveEntry> {
+  if (entry.isStale) throw new OperationError('revoked', `"${entry.relativePath}" is stale.`);
+  const { root, relativePath, documentId } = entry;
+  let liveEntry: LiveEntry;
+  try {
+    liveEntry = await findLiveEntry(fileSource, { root, relativePath, documentId });
+  } catch (error) {
+    if (getFailureReason(error) === 'missing') await reporter.reportRemoval(entry);
+    throw error;
+  }
+  // The user chose, and may have confirmed, an action on the type that the index showed.
+  if ((liveEntry.stat.type === 'directory') !== entry.isDirectory) {
+    await reporter.reportAddition(getParentLocation(entry), liveEntry.stat);
+    throw new OperationError('sourceChanged', `"${relativePath}" is a ${liveEntry.stat.type} now.`);
+  }
+  return liveEntry;
+}
+
+/** Returns the entry at `location` with its content, downloading it if `found` is its placeholder. */
+export async function downloadIfPlaceholder(
+  fileSource: FileSource,
+  location: FileLocation,
+  found: LiveEntry,
+): Promise<LiveEntry> {
+  if (found.location.relativePath === location.relativePath) return found;
+  await fileSource.downloadFile(location);
+  const stat = await fileSource.statEntry(location);
+  if (stat !== null) return { location, stat };
+  throw new OperationError('notDownloaded', `"${location.relativePath}" is still a placeholder.`);
+}
+
+/** Verifies `entry` and makes its content available, as opening, sharing and copying need. */
+export async function prepareEntry(
+  context: OperationContext,
+  entry: FileEntry,
+): Promise<LiveEntry> {
+  const found = await verifyEntry(context, entry);
+  const liveEntry = await downloadIfPlaceholder(context.fileSource, entry, found);
+  if (liveEntry !== found) {
+    await context.reporter.reportAddition(getParentLocation(entry), liveEntry.stat);
+  }
+  return liveEntry;
+}

@@ -1,0 +1,115 @@
+import { getRelativePath } from '@/lib/path';
+import { runTask } from '@/lib/task';
+import type { FileEntry } from '@/model/fileEntry';
+import { getCanonicalPath, getChildLocation, type FileLocation } from '@/model/fileLocation';
+import type { EntryStat } from '@/services';
+
+import { runBatch } from './batch';
+import { countDescendants, readDirectoryTree } from './directoryTree';
+import { getParentLocation, prepareEntry } from './liveEntry';
+import { OperationError } from './operationError';
+import { omitNestedEntries } from './selection';
+import { readTargetDirectory, type TargetDirectory } from './targetDirectory';
+import {
+  createTargetSubdirectory,
+  downloadPlaceholders,
+  transferTree,
+  type ItemTransfer,
+  type TransferMode,
+} from './treeTransfer';
+import type { BatchControl, BatchResult, OperationContext } from './types';
+import { createVerifiedCopy, removeCopiedSource } from './verifiedCopy';
+
+export interface TransferRequest {
+  mode: TransferMode;
+  entries: readonly FileEntry[];
+  destination: FileLocation;
+}
+
+export interface TransferResult extends BatchResult {
+  /** The succeeded entries of a move that were in the destination already. */
+  unchangedCount: number;
+  /** True if something arrived where the index does not reach. */
+  isOutsideIndex: boolean;
+}
+
+/** Calls `onCreated` for the entry's counterpart in `destination`, also after a partial failure. */
+async function transferEntry(
+  transfer: ItemTransfer,
+  destination: TargetDirectory,
+  onCreated: (created: EntryStat) => Promise<void>,
+): Promise<void> {
+  const { context, mode, item } = transfer;
+  const { fileSource, reporter } = context;
+  const { entry, cancellation } = item;
+  const source = await prepareEntry(context, entry);
+  const tree = entry.isDirectory
+    ? await readDirectoryTree(fileSource, source.location, cancellation)
+    : null;
+  let created: EntryStat | null = null;
+  let isSourceRemoved = false;
+
+  try {
+    if (mode === 'move') {
+      if (tree !== null) await downloadPlaceholders(fileSource, tree, cancellation);
+      created = await destination.createChild(source.stat, (target) =>
+        fileSource.moveEntry(source.location, target),
+      );
+      isSourceRemoved = created !== null;
+      if (isSourceRemoved) return;
+    }
+    if (tree !== null) {
+      item.setStepCount(countDescendants(tree));
+      created = await createTargetSubdirectory(fileSource, tree, destination);
+      const targetLocation = getChildLocation(destination.location, created);
+      isSourceRemoved = await transferTree(transfer, tree, targetLocation);
+    } else {
+      created = await createVerifiedCopy(context, source, destination, cancellation);
+      if (mode === 'move') await removeCopiedSource(fileSource, source);
+      isSourceRemoved = mode === 'move';
+    }
+  } finally {
+    if (isSourceRemoved) await reporter.reportRemoval(entry);
+    else if (mode === 'move' && tree !== null && created !== null) {
+      // Some descendants have left, so the index reads the directory again.
+      await reporter.reportAddition(getParentLocation(entry), source.stat);
+    }
+    if (created !== null) await onCreated(created);
+  }
+}
+
+/** Copies or moves `entries` into `destination`, and updates the index after each one. */
+export async function transferEntries(
+  context: OperationContext,
+  { mode, entries, destination }: TransferRequest,
+  control: BatchControl,
+): Promise<TransferResult> {
+  const { fileSource, reporter } = context;
+  const destinationPath = getCanonicalPath(destination);
+  let targetDirectory: Promise<TargetDirectory> | undefined;
+  let unchangedCount = 0;
+  let isOutsideIndex = false;
+
+  async function reportCreated(created: EntryStat): Promise<void> {
+    if (!(await reporter.reportAddition(destination, created))) isOutsideIndex = true;
+  }
+
+  const result = await runBatch(
+    await runTask(omitNestedEntries(entries)),
+    { ...control, fileSource, destinationRoot: destination.root },
+    async (item) => {
+      const { entry } = item;
+      if (getRelativePath(getCanonicalPath(entry), destinationPath) !== null) {
+        const message = `Destination "${destinationPath}" is inside "${entry.relativePath}".`;
+        throw new OperationError('intoItself', message);
+      }
+      if (mode === 'move' && getCanonicalPath(getParentLocation(entry)) === destinationPath) {
+        unchangedCount++;
+        return;
+      }
+      targetDirectory ??= readTargetDirectory(fileSource, destination);
+      await transferEntry({ context, mode, item }, await targetDirectory, reportCreated);
+    },
+  );
+  return { ...result, unchangedCount, isOutsideIndex };
+}
