@@ -1,3 +1,4 @@
+import { REGEX_FILTER } from './filters/regexFilter';
 import { isRejection, type AcceptedFilter } from './filters/types';
 import { isOpenEnded, splitIntoLexemes, type Lexeme, type TermLexeme } from './lexer';
 import { compileTextTerm } from './textTerm';
@@ -49,7 +50,7 @@ export function parseQueryText(text: string, now: number): ParsedQuery {
       start: lexeme.start,
       end: lexeme.end,
       message: `“${lexeme.text}” ${reason}. Try ${definition.example}`,
-      isRegex: definition.prefix === 'regex:' && value !== '',
+      isRegex: definition === REGEX_FILTER && value !== '',
     });
   });
   return query;

@@ -1,6 +1,7 @@
 import { EXTENSION_FILTER } from './extensionFilter';
 import { KIND_FILTER } from './kindFilter';
 import { MODIFIED_FILTER } from './modifiedFilter';
+import { REGEX_FILTER } from './regexFilter';
 import { SIZE_FILTER } from './sizeFilter';
 import type { FilterDefinition } from './types';
 
@@ -9,6 +10,7 @@ export const FILTER_DEFINITIONS: readonly FilterDefinition[] = [
   KIND_FILTER,
   SIZE_FILTER,
   MODIFIED_FILTER,
+  REGEX_FILTER,
   EXTENSION_FILTER,
 ];
 
