@@ -1,4 +1,5 @@
 export { ActionButton } from './ActionButton';
+export { AllFilesAccessSheet } from './AllFilesAccessSheet';
 export { AppIcon, type IconName } from './AppIcon';
 export { AppText, type AppTextProps } from './AppText';
 export { BottomNavigation, type NavigationItem } from './BottomNavigation';
