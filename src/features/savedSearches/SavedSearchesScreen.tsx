@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import type { SavedSearch } from '@/model/savedSearch';
+import { navigateToSearch, useSavedSearches } from '@/state';
+import {
+  ActionButton,
+  EmptyStateView,
+  ModalSheet,
+  ScreenFrame,
+  ScreenTitle,
+  ScrollingPage,
+} from '@/ui';
+
+import { NameForm } from './components/NameForm';
+import { SavedSearchList } from './components/SavedSearchList';
+
+export function SavedSearchesScreen() {
+  const savedSearches = useSavedSearches((state) => state.savedSearches);
+  const renameSavedSearch = useSavedSearches((state) => state.renameSavedSearch);
+  const [itemToRename, setItemToRename] = useState<SavedSearch | null>(null);
+  const closeSheet = () => setItemToRename(null);
+
+  return (
+    <ScreenFrame>
+      <ScreenTitle title="Saved searches" />
+      {savedSearches?.length === 0 && <NoSavedSearches />}
+      {savedSearches && savedSearches.length > 0 && (
+        <SavedSearchList savedSearches={savedSearches} onRename={setItemToRename} />
+      )}
+      <ModalSheet isOpen={itemToRename !== null} onClose={closeSheet}>
+        {itemToRename && (
+          <NameForm
+            title="Rename search"
+            queryText={itemToRename.query}
+            initialName={itemToRename.name}
+            saveName={(name) => renameSavedSearch(itemToRename.id, name)}
+            onClose={closeSheet}
+          />
+        )}
+      </ModalSheet>
+    </ScreenFrame>
+  );
+}
+
+function NoSavedSearches() {
+  return (
+    <ScrollingPage>
+      <View className="grow justify-center pb-16">
+        <EmptyStateView
+          icon="star-outline"
+          title="No saved searches yet"
+          message="Tap the star beside a search to keep it here, then run it again with one tap."
+        >
+          <ActionButton label="Start a search" icon="search" onPress={navigateToSearch} />
+        </EmptyStateView>
+      </View>
+    </ScrollingPage>
+  );
+}

@@ -1,0 +1,2 @@
+export { SavedSearchesScreen } from './SavedSearchesScreen';
+export { SaveQuerySheet } from './SaveQuerySheet';
