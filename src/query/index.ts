@@ -1,6 +1,11 @@
-export { createDirectoryTerm } from './directoryTerm';
 export { createKindToken } from './filters/kindFilter';
+export { HELP_SECTIONS } from './help/helpSections';
+export type { HelpExample, HelpSample, HelpSection } from './help/types';
 export { getHighlightRanges } from './highlights';
 export { MAX_QUERY_LENGTH, parseQueryText } from './parser';
+export { applySuggestion, completeDateSuggestion } from './suggestions/applySuggestion';
+export { getSuggestions } from './suggestions/getSuggestions';
+export type { IndexCompletions, Suggestion } from './suggestions/types';
 export { foldText } from './text/foldText';
 export { createSortKey } from './text/sortKey';
+export { createDirectoryTerm, createPathTerm } from './writeTerm';

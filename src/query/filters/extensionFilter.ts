@@ -1,11 +1,17 @@
+import { EXTENSION_HELP } from '../help/filterHelp';
 import { isPlainText } from '../text/clusters';
+import { completeListItem } from './listSyntax';
 import { acceptFilter, type FilterDefinition } from './types';
 
 const EXTENSION = /^[^.,/*?|\s]+$/;
+const MAX_SUGGESTION_COUNT = 8;
 
-/** True when `ext:` can name `extension`, which has no leading dot. */
-export function isValidExtension(extension: string): boolean {
+function isValidExtension(extension: string): boolean {
   return EXTENSION.test(extension);
+}
+
+function removeLeadingDots(value: string): string {
+  return value.replace(/(^|,)\./g, '$1');
 }
 
 /** The index keeps an extension as the device spelled it. */
@@ -18,11 +24,9 @@ function listSpellings(extension: string): string[] {
 export const EXTENSION_FILTER: FilterDefinition = {
   prefix: 'ext:',
   example: 'ext:pdf,docx',
+  help: EXTENSION_HELP,
   parseValue(value) {
-    const items = value
-      .toLowerCase()
-      .split(',')
-      .map((item) => item.replace(/^\./, ''));
+    const items = removeLeadingDots(value).toLowerCase().split(',');
     if (items.every(isValidExtension)) {
       const extensions = Array.from(new Set(items.flatMap(listSpellings)));
       return acceptFilter({ type: 'extension', extensions });
@@ -33,4 +37,9 @@ export const EXTENSION_FILTER: FilterDefinition = {
     };
   },
   isContinuedBy: (value) => value.endsWith(','),
+  suggestValues: (value, request) =>
+    completeListItem(removeLeadingDots(value), request.getCommonExtensions()).slice(
+      0,
+      MAX_SUGGESTION_COUNT,
+    ),
 };

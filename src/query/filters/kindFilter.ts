@@ -1,6 +1,8 @@
 import { FILE_KINDS, type FileKind } from '@/model/fileKind';
 
+import { KIND_HELP } from '../help/filterHelp';
 import { foldText } from '../text/foldText';
+import { completeListItem } from './listSyntax';
 import { acceptFilter, type FilterDefinition } from './types';
 
 const VALUE_BY_KIND: Record<FileKind, string> = {
@@ -15,7 +17,7 @@ const VALUE_BY_KIND: Record<FileKind, string> = {
 };
 const ALL_FILES_VALUE = 'files';
 
-export const KIND_VALUES = [...Object.values(VALUE_BY_KIND), ALL_FILES_VALUE];
+const KIND_VALUES = [...Object.values(VALUE_BY_KIND), ALL_FILES_VALUE];
 
 function removePluralEnding(value: string): string {
   return value.endsWith('s') ? value.slice(0, -1) : value;
@@ -39,6 +41,7 @@ function isItemPrefix(item: string): boolean {
 export const KIND_FILTER: FilterDefinition = {
   prefix: 'kind:',
   example: 'kind:images',
+  help: KIND_HELP,
   parseValue(value) {
     const items = foldText(value).split(',');
     if (items.every(isValidItem)) {
@@ -51,6 +54,7 @@ export const KIND_FILTER: FilterDefinition = {
   },
   isContinuedBy: (value, word) =>
     value.endsWith(',') && foldText(word).split(',').every(isItemPrefix),
+  suggestValues: (value) => completeListItem(value, KIND_VALUES),
 };
 
 /** Returns the token that lists the entries of `kind`. */

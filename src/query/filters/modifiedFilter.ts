@@ -6,9 +6,10 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfYear } from 'date-fns/startOfYear';
 
+import { MODIFIED_HELP } from '../help/filterHelp';
 import { foldText } from '../text/foldText';
 import type { NumberRange } from '../types';
-import { isSplitAtOperator, parseRange } from './rangeSyntax';
+import { isSplitAtOperator, parseRange, splitLastOperand } from './rangeSyntax';
 import { acceptFilter, isRejection, type FilterDefinition, type Rejection } from './types';
 
 /** Both ends are taken to the start of their day, which a clock change can move off midnight. */
@@ -33,7 +34,7 @@ const NAMED_PERIODS = new Map<string, (today: Date) => NumberRange>([
   ['year', (today) => createMonthPeriod(startOfYear(today), 12)],
 ]);
 
-export const PERIOD_NAMES = Array.from(NAMED_PERIODS.keys());
+const PERIOD_NAMES = Array.from(NAMED_PERIODS.keys());
 
 const RECENT_DAYS = /^([1-9]\d{0,3})d$/;
 const CALENDAR_DATE = /^([1-9]\d{3})(?:-(\d\d)(?:-(\d\d))?)?$/;
@@ -71,9 +72,19 @@ function parsePeriod(text: string, today: Date): NumberRange | Rejection {
   );
 }
 
+function suggestPeriods(value: string, now: number): string[] {
+  const [head, operand] = splitLastOperand(value);
+  const year = new Date(now).getFullYear();
+  return [...PERIOD_NAMES, '7d', '30d', String(year), String(year - 1)]
+    .filter((period) => period.startsWith(operand))
+    .map((period) => head + period);
+}
+
 export const MODIFIED_FILTER: FilterDefinition = {
   prefix: 'modified:',
   example: 'modified:2026-03-15',
+  help: MODIFIED_HELP,
+  suggestValues: (value, { now }) => suggestPeriods(value, now),
   parseValue(value, now) {
     const today = startOfDay(now);
     const range = parseRange(foldText(value), (text) => parsePeriod(text, today));

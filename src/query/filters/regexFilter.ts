@@ -1,5 +1,6 @@
 import { RegExpParser, RegExpSyntaxError, type AST } from '@eslint-community/regexpp';
 
+import { REGEX_HELP } from '../help/filterHelp';
 import { createRegexMatcher, type RegexMatcher } from '../regex/regexMatcher';
 import { listRequiredLiterals } from '../regex/requiredLiterals';
 import { composeText } from '../text/clusters';
@@ -46,6 +47,7 @@ function createTextPatterns(pattern: AST.Pattern, matcher: RegexMatcher): TextPa
 export const REGEX_FILTER: FilterDefinition = {
   prefix: 'regex:',
   example: 'regex:^IMG_\\d+',
+  help: REGEX_HELP,
   isVerbatim: true,
   parseValue(value) {
     if (value === '') return { reason: 'is empty', isIncomplete: true };
@@ -61,4 +63,5 @@ export const REGEX_FILTER: FilterDefinition = {
     };
   },
   isContinuedBy: () => false,
+  suggestValues: () => [],
 };

@@ -1,3 +1,5 @@
+import type { HelpSection } from '../help/types';
+import type { SuggestionRequest } from '../suggestions/types';
 import type { TokenFilter } from '../types';
 
 export interface Rejection {
@@ -19,6 +21,9 @@ export interface FilterDefinition {
   prefix: string;
   /** A valid token, shown in error messages. */
   example: string;
+  help: HelpSection;
+  /** The prefix is suggested once with each of these. */
+  suggestedOperators?: string[];
   /** True when quotes inside the value are part of it, and only the outer ones delimit it. */
   isVerbatim?: boolean;
   /** `value` has no quotes, and none of the spaces that `isContinuedBy` accepted. */
@@ -28,6 +33,8 @@ export interface FilterDefinition {
    * `word`. With an empty `word`: true when some word could continue `value`.
    */
   isContinuedBy(value: string, word: string): boolean;
+  /** Returns whole values that complete the folded `value`. Invalid ones are dropped later. */
+  suggestValues(value: string, request: SuggestionRequest): string[];
 }
 
 export function isRejection(result: object): result is Rejection {
