@@ -2,12 +2,24 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { FileLocation, RootDirectory } from '@/model/fileLocation';
 import type { ExcludedDirectory, Volume } from '@/model/volume';
-import type { EntryStat } from '@/services';
+import type { EntryStat, Services } from '@/services';
 
-export type IndexProblem = 'entryLimit' | 'storageFull' | 'writeFailed';
+/** `loadFailed`: a database could not be read, so the volumes or their entries may be absent. */
+export type IndexProblem = 'entryLimit' | 'storageFull' | 'writeFailed' | 'loadFailed';
+
+export type IndexingServices = Pick<
+  Services,
+  | 'allFilesAccess'
+  | 'appLifecycle'
+  | 'clock'
+  | 'createId'
+  | 'directoryPicker'
+  | 'externalVolumes'
+  | 'fileSource'
+>;
 
 export interface IndexStatus {
-  /** False until the volumes are read and the stored index is searchable. */
+  /** False until the volumes are read and the stored index is searchable, or loading failed. */
   isLoaded: boolean;
   volumes: readonly Volume[];
   excludedDirectories: readonly ExcludedDirectory[];

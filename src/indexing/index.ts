@@ -1,0 +1,2 @@
+export { createIndexManager } from './createIndexManager';
+export type * from './types';
