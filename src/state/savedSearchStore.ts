@@ -1,12 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
+import { createSerialQueue } from '@/lib/serialQueue';
 import type { SavedSearch } from '@/model/savedSearch';
 import type { Services } from '@/services';
-
-interface SavedSearchRepository {
-  listSavedSearches(): Promise<SavedSearch[]>;
-  replaceSavedSearches(savedSearches: SavedSearch[]): Promise<void>;
-}
+import type { Storage } from '@/storage';
 
 /** Each change shows once it is stored. It rejects, with nothing changed, if storing fails. */
 export interface SavedSearchState {
@@ -21,17 +18,15 @@ export interface SavedSearchState {
 }
 
 export function createSavedSearchStore(
-  repository: SavedSearchRepository,
+  repository: Storage['savedSearches'],
   { clock, createId }: Pick<Services, 'clock' | 'createId'>,
 ) {
   return createStore<SavedSearchState>()((set) => {
-    let lastOperation: Promise<unknown> = Promise.resolve();
+    const runSerially = createSerialQueue();
 
     /** Runs operations one at a time, so that none overwrites the change of another. */
     function enqueueOperation(operation: () => Promise<SavedSearch[]>): Promise<void> {
-      const result = lastOperation.then(operation).then((savedSearches) => set({ savedSearches }));
-      lastOperation = Promise.allSettled([result]);
-      return result;
+      return runSerially(async () => set({ savedSearches: await operation() }));
     }
 
     function updateList(getNextList: (list: SavedSearch[]) => SavedSearch[]): Promise<void> {
