@@ -1,0 +1,3 @@
+export { EMPTY_ROW_SET } from './rowSet';
+export { createSearchIndex } from './searchIndex';
+export type * from './types';

@@ -1,0 +1,77 @@
+import type { Task } from '@/lib/task';
+
+import { Bitset, BLOCK_LENGTH, getBlockCount } from './bitset';
+import type { Permutation } from './permutation';
+import { BLOCK_SLICE_LENGTH, type BitsetRowSet } from './rowSet';
+import { LIGHT_SLICE_LENGTH, runInSlices } from './slices';
+
+/** The rows that a search puts in order before it returns. */
+export const FIRST_PAGE_LENGTH = 500;
+
+/** Marking the rank of one row takes about as long as scanning this many ranks. */
+const MARKING_COST = 3;
+
+/** The ranks read between two checks of whether enough rows have been found. */
+const STEP_LENGTH = 16 * BLOCK_LENGTH;
+
+/**
+ * Lists a set of rows in sort order, on demand and without sorting. A large set is found by scanning
+ * the permutation for its rows, and a small one by marking the ranks of its rows in a bitset.
+ */
+export class OrderedRows {
+  private readonly rows: number[] = [];
+  private nextRank = 0;
+  private markedRanks?: Bitset;
+
+  constructor(
+    private readonly rowSet: BitsetRowSet,
+    private readonly permutation: Permutation,
+  ) {}
+
+  /** Returns the rows found so far, which start with the first `rowCount` of the set. */
+  *findRows(rowCount: number): Task<readonly number[]> {
+    const expectedCount = Math.min(rowCount, this.rowSet.count);
+    const rankCount = this.permutation.rowsByRank.length;
+    const markingCost = this.rowSet.count * MARKING_COST;
+    const expectedScanLength = (rankCount * expectedCount) / this.rowSet.count;
+    // The set may cluster at the far end of the order, so a scan gets a limit.
+    if (expectedScanLength < markingCost) yield* this.readRanks(expectedCount, markingCost);
+    if (this.rows.length >= expectedCount) return this.rows;
+    if (rankCount - this.nextRank > markingCost) this.markedRanks ??= yield* this.markRanks();
+    yield* this.readRanks(expectedCount, rankCount);
+    return this.rows;
+  }
+
+  private *markRanks(): Task<Bitset> {
+    const { bitset } = this.rowSet;
+    const ranksByRow = yield* this.permutation.getRanksByRow();
+    const markedRanks = Bitset.createEmpty(ranksByRow.length);
+    yield* runInSlices(bitset.blockCount, BLOCK_SLICE_LENGTH, (startBlock, endBlock) =>
+      markedRanks.addMappedRows(bitset, ranksByRow, startBlock, endBlock),
+    );
+    return markedRanks;
+  }
+
+  private *readRanks(expectedCount: number, endRank: number): Task<void> {
+    while (!this.readSlice(expectedCount, endRank)) yield;
+  }
+
+  /** Returns true once `expectedCount` rows are found or `endRank` is reached. */
+  private readSlice(expectedCount: number, endRank: number): boolean {
+    const { rows, markedRanks } = this;
+    const { rowsByRank } = this.permutation;
+    const rankCount = rowsByRank.length;
+    const sliceEndRank = this.nextRank + LIGHT_SLICE_LENGTH;
+    const appendRank = (rank: number) => rows.push(rowsByRank[rank]!);
+    while (rows.length < expectedCount && this.nextRank < endRank) {
+      const start = this.nextRank;
+      if (start >= sliceEndRank) return false;
+      const end = Math.min(start + STEP_LENGTH, rankCount);
+      if (markedRanks === undefined) {
+        this.rowSet.bitset.collectListedRows(rowsByRank, start, end, rows);
+      } else markedRanks.visitRows(start / BLOCK_LENGTH, getBlockCount(end), appendRank);
+      this.nextRank = start + STEP_LENGTH;
+    }
+    return true;
+  }
+}
