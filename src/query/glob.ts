@@ -20,6 +20,8 @@ interface Subject {
 }
 
 export interface Glob {
+  /** The lengths that a plain text needs in order to match. */
+  plainLength: NumberRange;
   matchText: TextPredicate;
   locateMatch: TextLocator;
 }
@@ -74,16 +76,6 @@ function matchSegments(segments: GlobSegment[], subject: Subject, ranges?: Numbe
   return true;
 }
 
-/** Path terms run once per directory, and most are `*text*` or `*text`: one native call. */
-function createSingleLiteralPredicate(source: string): TextPredicate | null {
-  const [, literal, trailingStars] = /^\*+([^*?]+)(\**)$/.exec(source) ?? [];
-  if (literal === undefined) return null;
-  const foldedLiteral = foldText(literal);
-  return trailingStars === ''
-    ? (_text, foldedText) => foldedText.endsWith(foldedLiteral)
-    : (_text, foldedText) => foldedText.indexOf(foldedLiteral) !== NO_MATCH;
-}
-
 /** `source` covers the whole text: `*` is any run, `?` one code point of the composed text. */
 export function compileGlob(source: string, fold: FoldFunction): Glob {
   const segments = source.split(/\*+/).map((segment) => parseSegment(segment, fold));
@@ -96,10 +88,10 @@ export function compileGlob(source: string, fold: FoldFunction): Glob {
     };
   }
 
+  const minLength = segments.reduce((sum, segment) => sum + segment.minLength, 0);
   return {
-    matchText:
-      (fold === foldText ? createSingleLiteralPredicate(source) : null) ??
-      ((text, foldedText) => matchSegments(segments, createSubject(text, foldedText))),
+    plainLength: { start: minLength, end: segments.length > 1 ? Infinity : minLength + 1 },
+    matchText: (text, foldedText) => matchSegments(segments, createSubject(text, foldedText)),
     locateMatch(text) {
       const ranges: NumberRange[] = [];
       const isMatch = matchSegments(segments, createSubject(text, foldText(text)), ranges);

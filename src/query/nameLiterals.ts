@@ -31,10 +31,13 @@ export function isOrderImplied(literals: readonly NameLiteral[]): boolean {
   return first.isAtStart && second.isAtEnd && !canOverlap(first.text, second.text);
 }
 
-/** Returns the longest distinct literals, as the prefilter for a `matchName` predicate. */
+/** Returns the longest distinct literals, as the prefilter for a predicate. */
 export function selectPrefilterLiterals(literals: readonly NameLiteral[]): NameLiteral[] {
   return literals
-    .filter((literal, index) => literals.findIndex(({ text }) => text === literal.text) === index)
+    .filter(
+      ({ text, isAtStart, isAtEnd }, index) =>
+        isAtStart || isAtEnd || literals.findIndex((other) => other.text === text) === index,
+    )
     .sort((left, right) => right.text.length - left.text.length)
     .slice(0, MAX_PREFILTER_LITERAL_COUNT);
 }

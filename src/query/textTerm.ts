@@ -10,25 +10,39 @@ export function hasWildcard(term: string): boolean {
   return term.includes('*') || term.includes('?');
 }
 
+/** Splits the work of a glob between literals, which the index finds fast, and a predicate. */
+function planGlob(source: string, fold: FoldFunction) {
+  const glob = compileGlob(source, fold);
+  const literals = listGlobLiterals(source);
+  const ignoresAccents = fold === foldText || literals.length === 0;
+  if (ignoresAccents && !source.includes('?') && isOrderImplied(literals)) {
+    return { literals, predicate: null, plainRule: null, locate: glob.locateMatch };
+  }
+  const isSufficient =
+    ignoresAccents && literals.every(({ isAtStart, isAtEnd }) => isAtStart || isAtEnd);
+  return {
+    literals: selectPrefilterLiterals(literals),
+    predicate: glob.matchText,
+    plainRule: { length: glob.plainLength, isSufficient },
+    locate: glob.locateMatch,
+  };
+}
+
 function createPattern(
-  directoryGlobSource: string | null,
-  nameGlobSource: string,
+  directoryGlob: string | null,
+  nameGlob: string,
   fold: FoldFunction,
 ): TextPattern {
-  const directoryGlob =
-    directoryGlobSource === null ? null : compileGlob(directoryGlobSource, fold);
-  const nameGlob = compileGlob(nameGlobSource, fold);
-  const literals = listGlobLiterals(nameGlobSource);
-  const isDecidedByLiterals =
-    (fold === foldText || literals.length === 0) &&
-    !nameGlobSource.includes('?') &&
-    isOrderImplied(literals);
+  const directory = directoryGlob === null ? null : planGlob(directoryGlob, fold);
+  const name = planGlob(nameGlob, fold);
   return {
-    matchDirectory: directoryGlob?.matchText ?? null,
-    nameLiterals: isDecidedByLiterals ? literals : selectPrefilterLiterals(literals),
-    matchName: isDecidedByLiterals ? null : nameGlob.matchText,
-    locateInDirectory: directoryGlob?.locateMatch,
-    locateInName: nameGlob.locateMatch,
+    directoryLiterals: directory?.literals ?? [],
+    matchDirectory: directory?.predicate ?? null,
+    nameLiterals: name.literals,
+    matchName: name.predicate,
+    plainNameRule: name.plainRule,
+    locateInDirectory: directory?.locate,
+    locateInName: name.locate,
   };
 }
 

@@ -1,6 +1,6 @@
 import type { FileKind } from '@/model/fileKind';
 
-/** Text, folded by `foldText`, that a folded name has to contain. Never empty. */
+/** Text, folded by `foldText`, that a folded name or path has to contain. Never empty. */
 export interface NameLiteral {
   text: string;
   isAtStart: boolean;
@@ -13,16 +13,28 @@ export type TextPredicate = (text: string, foldedText: string) => boolean;
 /** Returns the ranges of `text`, in its original spelling, that a pattern matched, or null. */
 export type TextLocator = (text: string) => NumberRange[] | null;
 
+/** Spares calls of `matchName` for the names that satisfy `isPlainText`. */
+export interface PlainNameRule {
+  /** Such a name of any other length does not match. */
+  length: NumberRange;
+  /** True when such a name matches if it has that length and holds the literals. */
+  isSufficient: boolean;
+}
+
 /**
  * One way for a text token to match. Plain, path, wildcard and regex tokens all compile to this,
- * so the engine knows nothing of their syntax. An entry matches when all three parts hold.
+ * so the engine knows nothing of their syntax. An entry matches when all parts hold.
  */
 export interface TextPattern {
-  /** Receives `/` + the parent's display path + `/`. Null accepts every directory. */
+  /** Looked for in `/` + the parent's display path + `/`. */
+  directoryLiterals: NameLiteral[];
+  /** Receives that same path, if it holds every literal. Null when the literals decide alone. */
   matchDirectory: TextPredicate | null;
   nameLiterals: NameLiteral[];
   /** Called only for names that hold every literal. Null when the literals decide alone. */
   matchName: TextPredicate | null;
+  /** Null without `matchName`, and where nothing is known. */
+  plainNameRule: PlainNameRule | null;
   /** For highlights only. Receives the same text as `matchDirectory`. */
   locateInDirectory?: TextLocator;
   /** For highlights only. */

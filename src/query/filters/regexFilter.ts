@@ -31,7 +31,9 @@ function describeSyntaxError({ message }: RegExpSyntaxError): string {
 
 function createTextPatterns(pattern: AST.Pattern, matcher: RegexMatcher): TextPattern[] {
   const unfilteredPattern: TextPattern = {
+    directoryLiterals: [],
     matchDirectory: null,
+    plainNameRule: null,
     nameLiterals: [],
     matchName: (name) => matcher.hasMatch(composeText(name)),
     locateInName(name) {
