@@ -95,6 +95,13 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.config.js', 'test/**/*.js'],
-    languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
+    languageOptions: {
+      globals: {
+        __dirname: 'readonly',
+        jest: 'readonly',
+        afterEach: 'readonly',
+        expect: 'readonly',
+      },
+    },
   },
 ]);

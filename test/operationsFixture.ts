@@ -77,7 +77,7 @@ function createOperations(fileSource, sourcePath, destinationPath) {
     createPlan,
     executePlan,
     remove: async (markedPaths) => executePlan(await createPlan(markedPaths)),
-    rename: (markedPath, name) => renameEntry(context, getEntry(markedPath), name),
+    rename: (markedPath, name) => renameEntry(context, getEntry(markedPath), name, cancellation),
   };
 }
 

@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+
+import type { NumberRange } from '@/query/types';
+import type { TextStyleName } from '@/theme';
+
+import { getNameEndingOffset } from '../truncation';
+import { HighlightedText } from './HighlightedText';
+
+interface EntryNameProps {
+  name: string;
+  ranges: readonly NumberRange[];
+  size: TextStyleName;
+}
+
+/** A name on one line, cut in the middle so that its extension stays visible. */
+export function EntryName({ name, ranges, size }: EntryNameProps) {
+  const endingOffset = getNameEndingOffset(name);
+  const textProps = { text: name, ranges, size, weight: 'medium' } as const;
+  return (
+    <View className="max-w-full shrink flex-row">
+      <HighlightedText {...textProps} end={endingOffset} className="shrink" />
+      {endingOffset < name.length && (
+        <HighlightedText {...textProps} start={endingOffset} className="shrink-0" />
+      )}
+    </View>
+  );
+}

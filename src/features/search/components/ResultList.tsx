@@ -1,0 +1,81 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useLayoutEffect, useRef } from 'react';
+import { RefreshControl, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useSearch, useSettings } from '@/state';
+import { PAGE_MARGIN, READABLE_WIDTH } from '@/theme';
+import { useBottomOffset } from '@/ui';
+
+import { useSyncRefresh } from '../hooks/useSyncRefresh';
+import { NoMatchesState } from './NoMatchesState';
+import { ResultCell } from './ResultCell';
+import { ResultRow } from './ResultRow';
+import { SortBar } from './SortBar';
+
+const NO_ROWS: readonly number[] = [];
+/** Leaves room for a few characters and the extension below a small icon. */
+const MIN_CELL_WIDTH = 80;
+const CELL_GAP = 4;
+
+function useListLayout(isGrid: boolean, iconSize: number) {
+  const { left, right } = useSafeAreaInsets();
+  const width = useWindowDimensions().width - left - right;
+  if (!isGrid) {
+    return { columnCount: 1, sideMargin: PAGE_MARGIN + Math.max(0, (width - READABLE_WIDTH) / 2) };
+  }
+  const cellWidth = Math.max(iconSize + CELL_GAP, MIN_CELL_WIDTH);
+  const columnCount = Math.max(1, Math.floor((width - 2 * PAGE_MARGIN) / cellWidth));
+  return { columnCount, sideMargin: PAGE_MARGIN };
+}
+
+export function ResultList() {
+  const listRef = useRef<FlashListRef<number>>(null);
+  const rows = useSearch((state) => state.results?.rows ?? NO_ROWS);
+  const searchKey = useSearch(
+    ({ results }) =>
+      `${results?.sortOrder.field} ${results?.sortOrder.direction} ${results?.query.text}`,
+  );
+  const loadNextPage = useSearch((state) => state.loadNextPage);
+  const isGrid = useSettings((settings) => settings.viewMode === 'grid');
+  const iconSize = useSettings((settings) => settings.gridIconSize);
+  const { columnCount, sideMargin } = useListLayout(isGrid, iconSize);
+  const bottomOffset = useBottomOffset();
+  const refreshProps = useSyncRefresh();
+  const lastIndex = rows.length - 1;
+
+  useLayoutEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searchKey]);
+
+  const renderItem = useCallback(
+    ({ item, index }: ListRenderItemInfo<number>) =>
+      isGrid ? (
+        <ResultCell row={item} iconSize={iconSize} />
+      ) : (
+        <ResultRow row={item} isFirst={index === 0} isLast={index === lastIndex} />
+      ),
+    [isGrid, iconSize, lastIndex],
+  );
+
+  return (
+    <FlashList
+      key={isGrid ? 'grid' : 'list'}
+      ref={listRef}
+      testID="result-list"
+      data={rows}
+      renderItem={renderItem}
+      numColumns={columnCount}
+      ListHeaderComponent={rows.length > 0 ? SortBar : null}
+      ListEmptyComponent={NoMatchesState}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={4}
+      // Anchoring to a row would scroll the list whenever a keystroke moves that row.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={<RefreshControl {...refreshProps} />}
+      contentContainerStyle={{ paddingHorizontal: sideMargin, paddingBottom: bottomOffset }}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import { memo } from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+
+import { formatDate, formatSize } from '@/lib/format';
+import { READABLE_WIDTH } from '@/theme';
+import { AppText, FileTile, StateBadge } from '@/ui';
+
+import { useResultItem } from '../hooks/useResultItem';
+import { getPathEndingOffset } from '../truncation';
+import { EntryDragSource } from './EntryDragSource';
+import { EntryName } from './EntryName';
+import { HighlightedText } from './HighlightedText';
+import { SelectionMark } from './SelectionMark';
+
+/** The margins, the tile and the gaps of a row. */
+const FIXED_WIDTH = 120;
+const DATE_LENGTH = 11;
+const AVERAGE_CHARACTER_WIDTH = 6.5;
+
+/** An estimate, to cut a path between its segments. The text's own ellipsis covers the error. */
+function useMaxPathLength(): number {
+  const { width, fontScale } = useWindowDimensions();
+  const textWidth = Math.min(width, READABLE_WIDTH) - FIXED_WIDTH;
+  return Math.floor(textWidth / (AVERAGE_CHARACTER_WIDTH * fontScale)) - DATE_LENGTH;
+}
+
+interface ResultRowProps {
+  row: number;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+export const ResultRow = memo(function ResultRow({ row, isFirst, isLast }: ResultRowProps) {
+  const { entry, highlights, isSelected, pressableProps, thumbnailUri } = useResultItem(row);
+  const pathOffset = getPathEndingOffset(entry.parentPath, useMaxPathLength());
+  const cornerClassName = `${isFirst ? 'rounded-t-block' : ''} ${isLast ? 'rounded-b-block' : ''}`;
+
+  return (
+    <EntryDragSource isSelected={isSelected}>
+      <Pressable
+        {...pressableProps}
+        className={`min-h-14 flex-row items-center gap-3 px-3 py-2 active:bg-recessed ${isSelected ? 'bg-primaryTint' : 'bg-container'} ${cornerClassName}`}
+      >
+        <View>
+          <FileTile kind={entry.kind} thumbnailUri={thumbnailUri} modifiedAt={entry.modifiedAt} />
+          {isSelected && <SelectionMark />}
+        </View>
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row items-center justify-between gap-3">
+            <EntryName name={entry.name} ranges={highlights.name} size="compact" />
+            <AppText size="note" color="foregroundSecondary">
+              {formatSize(entry.size)}
+            </AppText>
+          </View>
+          <View className="flex-row items-center gap-2">
+            {entry.isStale && <StateBadge label="Stale" color="caution" />}
+            <HighlightedText
+              text={entry.parentPath}
+              ranges={highlights.parentPath}
+              start={pathOffset}
+              prefix={pathOffset > 0 ? '…' : ''}
+              ellipsizeMode="head"
+              size="fine"
+              color="foregroundTertiary"
+              className="flex-1"
+            />
+            <AppText size="fine" color="foregroundTertiary">
+              {formatDate(entry.modifiedAt)}
+            </AppText>
+          </View>
+        </View>
+      </Pressable>
+    </EntryDragSource>
+  );
+});

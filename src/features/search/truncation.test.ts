@@ -1,0 +1,20 @@
+import { getNameEndingOffset, getPathEndingOffset } from './truncation';
+
+test.each([
+  ['short.pdf', ''],
+  ['IMG_20250312_143200.jpg', '3200.jpg'],
+  ['Quarterly report for Q3.pdf', '3.pdf'],
+  ['二〇二五年度第三季度财务报表与审计说明.xlsx', '.xlsx'],
+  ['A long name without extension', ''],
+])('the visible ending of the name %p is %p', (name, expected) => {
+  expect(name.slice(getNameEndingOffset(name))).toBe(expected);
+});
+
+test.each([
+  ['Phone/Docs', 20, 'Phone/Docs'],
+  ['Phone/Docs/Invoices/2025', 16, '/Invoices/2025'],
+  ['Phone/A very long directory name', 10, '/A very long directory name'],
+  ['A very long root name', 10, 'A very long root name'],
+])('the visible ending of the path %p within %p characters is %p', (path, maxLength, expected) => {
+  expect(path.slice(getPathEndingOffset(path, maxLength))).toBe(expected);
+});
