@@ -1,0 +1,83 @@
+import { Pressable, View } from 'react-native';
+
+import { formatSize } from '@/lib/format';
+import type { FileKind } from '@/model/fileKind';
+import { AppText, FileTile, KIND_APPEARANCES, ProportionBar } from '@/ui';
+
+import { useRunSearchBySize } from '../useRunSearchBySize';
+
+export const SIZE_ROW_DIVIDER_INSET = 64;
+
+interface SizeRowProps {
+  kind: FileKind;
+  name: string;
+  parentPath: string;
+  /** Shown under the size. */
+  detail?: string;
+  size: number;
+  /** The size that fills the bar. */
+  largestSize: number;
+  query: string;
+  thumbnailUri?: string | null;
+  modifiedAt?: number;
+}
+
+export function SizeRow({
+  name,
+  parentPath,
+  detail,
+  size,
+  largestSize,
+  query,
+  ...tileProps
+}: SizeRowProps) {
+  const runSearchBySize = useRunSearchBySize();
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${name}, ${formatSize(size)}`}
+      aria-valuetext={parentPath}
+      onPress={() => runSearchBySize(query)}
+      className="flex-row items-center gap-3 py-3 pe-4 ps-3 active:bg-recessed"
+    >
+      <FileTile {...tileProps} />
+      <View className="flex-1">
+        <View className="flex-row items-center gap-3">
+          <AppText
+            size="compact"
+            weight="medium"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            className="flex-1"
+          >
+            {name}
+          </AppText>
+          <AppText size="label" weight="semibold">
+            {formatSize(size)}
+          </AppText>
+        </View>
+        <View className="mb-1.5 flex-row gap-3">
+          <AppText
+            size="fine"
+            color="foregroundSecondary"
+            numberOfLines={1}
+            ellipsizeMode="head"
+            className="flex-1"
+          >
+            {parentPath}
+          </AppText>
+          {detail !== undefined && (
+            <AppText size="fine" color="foregroundSecondary">
+              {detail}
+            </AppText>
+          )}
+        </View>
+        <ProportionBar
+          fraction={size / largestSize}
+          color={KIND_APPEARANCES[tileProps.kind].color}
+        />
+      </View>
+    </Pressable>
+  );
+}
