@@ -1,16 +1,31 @@
 import type { FileEntry } from '@/model/fileEntry';
 
 import { runBatch } from './batch';
-import { prepareEntry } from './liveEntry';
+import { prepareEntry, verifyEntry } from './liveEntry';
 import type { BatchControl, BatchResult, OperationContext } from './types';
 
-/** Verifies each entry and downloads each placeholder, before they are handed to another app. */
-export function prepareEntries(
+/** Checks that each entry exists, before its location is handed to another app. */
+export function verifyEntries(
   context: OperationContext,
   entries: readonly FileEntry[],
   control: BatchControl,
 ): Promise<BatchResult> {
   return runBatch(entries, { ...control, fileSource: context.fileSource }, async ({ entry }) => {
-    await prepareEntry(context, entry);
+    await verifyEntry(context, entry);
   });
+}
+
+/** Also downloads each iCloud placeholder, before the contents are handed to another app. */
+export function prepareEntries(
+  context: OperationContext,
+  entries: readonly FileEntry[],
+  control: BatchControl,
+): Promise<BatchResult> {
+  return runBatch(
+    entries,
+    { ...control, fileSource: context.fileSource },
+    async ({ entry, cancellation }) => {
+      await prepareEntry(context, entry, cancellation);
+    },
+  );
 }

@@ -1,8 +1,7 @@
 export { createCsvFileName, createCsvReader } from './csv';
 export { MAX_NAME_BYTE_COUNT, splitName } from './fileName';
-export { prepareEntries } from './handoff';
-export { verifyEntry } from './liveEntry';
-export { diagnoseFailure, throwIfCancelled, type FailureReason } from './operationError';
+export { prepareEntries, verifyEntries } from './handoff';
+export { throwIfCancelled, type FailureReason } from './operationError';
 export { mergeRemovalResults, removeEntries, type RemovalResult } from './removal';
 export { planRemoval, type RemovalPlan, type RemovalTarget } from './removalPlan';
 export { renameEntry, type RenameOutcome } from './rename';

@@ -1,10 +1,17 @@
+import type { CancellationToken } from '@/lib/cancellation';
 import { getBaseName, getParentPath } from '@/lib/path';
 import type { FileEntry } from '@/model/fileEntry';
 import { getChildLocation, type FileLocation } from '@/model/fileLocation';
 import type { EntryStat, FileSource } from '@/services';
 
 import { getByteCount, MAX_NAME_BYTE_COUNT } from './fileName';
-import { assertRootAvailable, getFailureReason, OperationError } from './operationError';
+import {
+  assertRootAvailable,
+  createCancellationError,
+  getFailureReason,
+  OperationError,
+  throwIfCancelled,
+} from './operationError';
 import type { OperationContext } from './types';
 
 /** An entry as it is on the device now, which the index may not know yet. */
@@ -69,14 +76,28 @@ export async function verifyEntry(
   return liveEntry;
 }
 
+/** A download cannot be stopped, so a cancellation only ends the wait for it. */
+function waitForDownload(
+  fileSource: FileSource,
+  location: FileLocation,
+  cancellation: CancellationToken,
+): Promise<void> {
+  throwIfCancelled(cancellation);
+  return new Promise((resolve, reject) => {
+    const unsubscribe = cancellation.subscribe(() => reject(createCancellationError()));
+    fileSource.downloadFile(location).then(resolve, reject).finally(unsubscribe);
+  });
+}
+
 /** Returns the entry at `location` with its content, downloading it if `found` is its placeholder. */
 export async function downloadIfPlaceholder(
   fileSource: FileSource,
   location: FileLocation,
   found: LiveEntry,
+  cancellation: CancellationToken,
 ): Promise<LiveEntry> {
   if (found.location.relativePath === location.relativePath) return found;
-  await fileSource.downloadFile(location);
+  await waitForDownload(fileSource, location, cancellation);
   const stat = await fileSource.statEntry(location);
   if (stat !== null) return { location, stat };
   throw new OperationError('notDownloaded', `"${location.relativePath}" is still a placeholder.`);
@@ -86,9 +107,10 @@ export async function downloadIfPlaceholder(
 export async function prepareEntry(
   context: OperationContext,
   entry: FileEntry,
+  cancellation: CancellationToken,
 ): Promise<LiveEntry> {
   const found = await verifyEntry(context, entry);
-  const liveEntry = await downloadIfPlaceholder(context.fileSource, entry, found);
+  const liveEntry = await downloadIfPlaceholder(context.fileSource, entry, found, cancellation);
   if (liveEntry !== found) {
     await context.reporter.reportAddition(getParentLocation(entry), liveEntry.stat);
   }

@@ -65,6 +65,10 @@ export async function assertRootAvailable(
   if (status !== 'available') throw new OperationError(status, `Root ${root.uri} is ${status}.`);
 }
 
+export function createCancellationError(): OperationError {
+  return new OperationError('cancelled', 'The operation was cancelled.');
+}
+
 export function throwIfCancelled(cancellation: CancellationToken): void {
-  if (cancellation.isCancelled) throw new OperationError('cancelled', 'The batch was cancelled.');
+  if (cancellation.isCancelled) throw createCancellationError();
 }

@@ -1,10 +1,16 @@
+import type { CancellationToken } from '@/lib/cancellation';
 import type { FileEntry } from '@/model/fileEntry';
 import { getChildLocation } from '@/model/fileLocation';
 import type { EntryStat } from '@/services';
 
 import { createNumberedName, findNameProblem, getConflictKey, type NameProblem } from './fileName';
 import { getParentLocation, prepareEntry } from './liveEntry';
-import { diagnoseFailure, getFailureReason, type FailureReason } from './operationError';
+import {
+  diagnoseFailure,
+  getFailureReason,
+  throwIfCancelled,
+  type FailureReason,
+} from './operationError';
 import { readTargetDirectory } from './targetDirectory';
 import type { OperationContext } from './types';
 
@@ -19,12 +25,14 @@ async function applyName(
   context: OperationContext,
   entry: FileEntry,
   name: string,
+  cancellation: CancellationToken,
 ): Promise<RenameOutcome> {
   const { fileSource, reporter } = context;
-  const original = (await prepareEntry(context, entry)).stat;
+  const original = (await prepareEntry(context, entry, cancellation)).stat;
   const parent = getParentLocation(entry);
   const siblings = await readTargetDirectory(fileSource, parent, original.name);
   if (siblings.hasName(name)) return { type: 'refused', problem: 'alreadyExists' };
+  throwIfCancelled(cancellation);
   let current = original;
 
   async function renameTo(nextName: string): Promise<EntryStat> {
@@ -66,13 +74,14 @@ export async function renameEntry(
   context: OperationContext,
   entry: FileEntry,
   typedName: string,
+  cancellation: CancellationToken,
 ): Promise<RenameOutcome> {
   const name = typedName.trim();
   if (typedName === entry.name || name === entry.name) return { type: 'unchanged' };
   const problem = findNameProblem(name);
   if (problem !== null) return { type: 'refused', problem };
   try {
-    return await applyName(context, entry, name);
+    return await applyName(context, entry, name, cancellation);
   } catch (error) {
     const reason = await diagnoseFailure(context.fileSource, error, [entry.root]);
     return reason === 'alreadyExists' || reason === 'invalidName'

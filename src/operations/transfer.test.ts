@@ -143,6 +143,14 @@ describe('an iCloud placeholder', () => {
     expect(fixture.reports).toEqual([]);
   });
 
+  test('whose download never ends does not block a cancellation', async () => {
+    const fixture = createMemoryFixture();
+    fixture.disk.addPlaceholder('/source/a.pdf');
+    fixture.faults.hangCalls('downloadFile');
+    runBeforeMethod(fixture, 'downloadFile', () => fixture.cancellation.cancel());
+    expect(await fixture.transfer('copy', ['a.pdf'])).toMatchObject({ isCancelled: true });
+  });
+
   test('in the destination takes its name', async () => {
     const fixture = createMemoryFixture({ 'a.pdf': 'a' });
     fixture.disk.addPlaceholder('/destination/a.pdf');

@@ -42,7 +42,7 @@ async function transferEntry(
   const { context, mode, item } = transfer;
   const { fileSource, reporter } = context;
   const { entry, cancellation } = item;
-  const source = await prepareEntry(context, entry);
+  const source = await prepareEntry(context, entry, cancellation);
   const tree = entry.isDirectory
     ? await readDirectoryTree(fileSource, source.location, cancellation)
     : null;

@@ -12,7 +12,6 @@ import {
   type DirectoryTree,
 } from './directoryTree';
 import { downloadIfPlaceholder, findLiveEntry, type LiveEntry } from './liveEntry';
-import { throwIfCancelled } from './operationError';
 import { TargetDirectory } from './targetDirectory';
 import type { OperationContext } from './types';
 import { createVerifiedCopy, removeCopiedSource } from './verifiedCopy';
@@ -30,8 +29,13 @@ function getContentLocation(parent: FileLocation, file: EntryStat): FileLocation
   return getChildLocation(parent, downloadedName === null ? file : { name: downloadedName });
 }
 
-async function prepareFile(fileSource: FileSource, location: FileLocation): Promise<LiveEntry> {
-  return downloadIfPlaceholder(fileSource, location, await findLiveEntry(fileSource, location));
+async function prepareFile(
+  fileSource: FileSource,
+  location: FileLocation,
+  cancellation: CancellationToken,
+): Promise<LiveEntry> {
+  const found = await findLiveEntry(fileSource, location);
+  return downloadIfPlaceholder(fileSource, location, found, cancellation);
 }
 
 /** A placeholder that is renamed out of iCloud no longer leads to its content. */
@@ -42,8 +46,7 @@ export async function downloadPlaceholders(
 ): Promise<void> {
   for (const { location, files } of flattenTree(tree)) {
     for (const file of files.filter(({ name }) => parsePlaceholderName(name) !== null)) {
-      throwIfCancelled(cancellation);
-      await prepareFile(fileSource, getContentLocation(location, file));
+      await prepareFile(fileSource, getContentLocation(location, file), cancellation);
     }
   }
 }
@@ -77,7 +80,7 @@ export async function transferTree(
   for (const file of tree.files) {
     const location = getContentLocation(tree.location, file);
     const isTransferred = await item.runStep(location, async () => {
-      const source = await prepareFile(fileSource, location);
+      const source = await prepareFile(fileSource, location, item.cancellation);
       await createVerifiedCopy(context, source, target, item.cancellation);
       if (mode === 'move') await removeCopiedSource(fileSource, source);
     });

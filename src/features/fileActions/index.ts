@@ -1,0 +1,2 @@
+export { FileActionSheet } from './FileActionSheet';
+export { SelectionActionBar } from './SelectionActionBar';
