@@ -1,0 +1,2 @@
+export { defineBackgroundTask } from './backgroundTask';
+export { createNativeServices } from './nativeServices';
