@@ -25,6 +25,12 @@ export class Bitset {
     return new Bitset(new Int32Array(getBlockCount(rowCount)));
   }
 
+  static createFull(rowCount: number): Bitset {
+    const bitset = Bitset.createEmpty(rowCount);
+    if (rowCount > 0) bitset.addRange(0, rowCount);
+    return bitset;
+  }
+
   get blockCount(): number {
     return this.words.length;
   }
@@ -127,6 +133,12 @@ export class Bitset {
       if (otherWord !== 0) words[block]! &= ~otherWord;
     }
     return this;
+  }
+
+  isEmpty(): boolean {
+    const { words, blockCount } = this;
+    for (let block = 0; block < blockCount; block++) if (words[block] !== 0) return false;
+    return true;
   }
 
   countRows(): number {

@@ -1,6 +1,6 @@
 import type { IndexedEntry } from '@/model/fileEntry';
 import { FILE_KINDS, getExtension, getFileKind, type FileKind } from '@/model/fileKind';
-import { foldText } from '@/query';
+import { foldText, isPlainText } from '@/query';
 
 import { Bitset } from './bitset';
 import { NameColumn } from './nameColumn';
@@ -24,6 +24,7 @@ export class EntryTable {
   readonly extensions: string[] = [];
   rowsByKindId = FILE_KINDS.map(() => Bitset.createEmpty());
   placeholderRows = Bitset.createEmpty();
+  nonPlainNameRows = Bitset.createEmpty();
   /** Sparse: most providers derive the id from the path. */
   documentIdsByRow: (string | null)[] = [];
   private readonly idsByExtension = new Map<string, number>();
@@ -35,6 +36,7 @@ export class EntryTable {
     const kindId = FILE_KINDS.indexOf(getFileKind(name, isDirectory));
     this.names.appendName(name);
     this.foldedNames.appendName(foldText(name));
+    if (!isPlainText(name)) this.nonPlainNameRows.addRow(row);
     this.directoryIds[row] = directoryId;
     this.kindIds[row] = kindId;
     this.rowsByKindId[kindId]!.addRow(row);

@@ -1,3 +1,5 @@
+import type { NumberRange } from '@/query/types';
+
 import { BLOCK_LENGTH, type Bitset } from './bitset';
 import { ensureLength } from './typedArrays';
 
@@ -30,6 +32,27 @@ export class NameColumn {
     const { endOffsets } = this;
     const startOffset = (row & 31) === 0 ? 0 : endOffsets[row - 1]!;
     return this.blockTexts[row >> 5]!.slice(startOffset + 1, endOffsets[row]);
+  }
+
+  /** Removes from the given blocks of `candidates` each row whose name has another length. */
+  retainRowsOfLength(
+    { start, end }: NumberRange,
+    candidates: Bitset,
+    startBlock: number,
+    endBlock: number,
+  ): void {
+    const { endOffsets } = this;
+    const { words } = candidates;
+    for (let block = startBlock; block < endBlock; block++) {
+      let word = words[block]!;
+      if (word === 0) continue;
+      for (let bit = 0, startOffset = 1; bit < 32; bit++) {
+        const length = endOffsets[(block << 5) + bit]! - startOffset;
+        if (length < start || length >= end) word &= ~(1 << bit);
+        startOffset += length + 1;
+      }
+      words[block] = word;
+    }
   }
 
   /**

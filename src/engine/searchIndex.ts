@@ -182,7 +182,10 @@ class ColumnarIndex implements SearchIndex {
   private createCache(volumes: VolumeRecord[]): SearchCache {
     const rows = collectLiveRows(this.state, volumes);
     if (!this.areDirectoriesVisible) rows.subtractRows(this.state.entries.getKindRows('directory'));
-    return new SearchCache(new BitsetRowSet(rows));
+    return new SearchCache(
+      new BitsetRowSet(rows),
+      Bitset.createFull(this.state.directories.paths.length),
+    );
   }
 
   /** A paused search keeps the old cache, so what it stores later reaches no other search. */

@@ -21,9 +21,7 @@ function holdsLiteral(foldedText: string, { text, isAtStart, isAtEnd }: NameLite
 function matchPattern({ name, path }: NaiveEntry, pattern: TextPattern): boolean {
   const directoryPath = `/${getParentPath(path)}/`;
   return (
-    (pattern.directoryLiterals ?? []).every((literal) =>
-      holdsLiteral(foldText(directoryPath), literal),
-    ) &&
+    pattern.directoryLiterals.every((literal) => holdsLiteral(foldText(directoryPath), literal)) &&
     (pattern.matchDirectory?.(directoryPath, foldText(directoryPath)) ?? true) &&
     pattern.nameLiterals.every((literal) => holdsLiteral(foldText(name), literal)) &&
     (pattern.matchName?.(name, foldText(name)) ?? true)

@@ -1,11 +1,16 @@
+import type { Task } from '@/lib/task';
+import type { NameLiteral } from '@/query/types';
+
 import type { Bitset } from '../bitset';
 import type { BitsetRowSet } from '../rowSet';
+import { impliesLiteral } from './literals';
 
 /** Enough to delete a long query key by key. Each entry costs one bit per row. */
 const MAX_ENTRY_COUNT = 32;
+const MAX_LITERAL_RESULT_COUNT = 12;
 
-interface SubstringResult {
-  text: string;
+interface LiteralResult {
+  literal: NameLiteral;
   candidates: Bitset;
   rows: Bitset;
 }
@@ -17,9 +22,12 @@ interface SubstringResult {
 export class SearchCache {
   private readonly matchesByKey = new Map<string, BitsetRowSet>();
   /** Newest first. */
-  private substringResults: SubstringResult[] = [];
+  private readonly literalResults: LiteralResult[] = [];
 
-  constructor(readonly visibleRows: BitsetRowSet) {}
+  constructor(
+    readonly visibleRows: BitsetRowSet,
+    readonly directoryIds: Bitset,
+  ) {}
 
   getMatches(tokenListKey: string): BitsetRowSet | undefined {
     const matches = this.matchesByKey.get(tokenListKey);
@@ -35,14 +43,24 @@ export class SearchCache {
     if (matchesByKey.size > MAX_ENTRY_COUNT) matchesByKey.delete(matchesByKey.keys().next().value!);
   }
 
-  /** Returns the result among the same `candidates` for the longest part of `text`. */
-  findSubstringResult(text: string, candidates: Bitset): SubstringResult | undefined {
-    return this.substringResults
-      .filter((result) => result.candidates === candidates && text.includes(result.text))
-      .sort((first, second) => second.text.length - first.text.length)[0];
-  }
-
-  storeSubstringResult(result: SubstringResult): void {
-    this.substringResults = [result, ...this.substringResults.slice(0, MAX_ENTRY_COUNT / 4)];
+  /**
+   * Returns those of `candidates` that hold `literal`. `removeMismatches` gets only the ones that
+   * held a part of it, so each further character of a term has less to scan.
+   */
+  *matchLiteral(
+    literal: NameLiteral,
+    candidates: Bitset,
+    removeMismatches: (rows: Bitset) => Task<void>,
+  ): Task<Bitset> {
+    const [closest] = this.literalResults
+      .filter((result) => result.candidates === candidates)
+      .filter((result) => impliesLiteral(literal, result.literal))
+      .sort((first, second) => second.literal.text.length - first.literal.text.length);
+    if (closest !== undefined && impliesLiteral(closest.literal, literal)) return closest.rows;
+    const rows = (closest?.rows ?? candidates).createCopy();
+    yield* removeMismatches(rows);
+    this.literalResults.unshift({ literal, candidates, rows });
+    this.literalResults.splice(MAX_LITERAL_RESULT_COUNT);
+    return rows;
   }
 }

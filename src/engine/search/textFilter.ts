@@ -1,14 +1,17 @@
 import type { Task } from '@/lib/task';
-import type { NameLiteral, TextPattern, TextPredicate } from '@/query/types';
+import type { NameLiteral, PlainNameRule, TextPattern, TextPredicate } from '@/query/types';
 
 import { Bitset } from '../bitset';
 import { addDirectoryRows } from '../directoryTable';
 import type { IndexState } from '../indexState';
 import { NAME_SEPARATOR } from '../nameColumn';
+import { BLOCK_SLICE_LENGTH, retainRowsInSlices, visitRowsInSlices } from '../rowSet';
 import { runInSlices } from '../slices';
+import { createLiteralMatcher } from './literals';
 import type { SearchCache } from './searchCache';
 
-const DIRECTORIES_PER_SLICE = 256;
+/** A predicate takes microseconds for one path, and a block has 32 of them. */
+const PREDICATE_BLOCKS_PER_SLICE = 8;
 
 /** Rows that match if `matchName` accepts them. */
 export interface PendingRows {
@@ -16,26 +19,39 @@ export interface PendingRows {
   matchName: TextPredicate;
 }
 
+/** The bitsets may be cached, so they must not be changed. */
 export interface TextMatches {
   certainRows: Bitset;
   pending: PendingRows[];
 }
 
-function* matchDirectories(state: IndexState, matchDirectory: TextPredicate): Task<Bitset> {
-  const { directories } = state;
+/** Returns the rows whose parent directory `pattern` accepts. */
+function* matchDirectories(
+  { directories, entries }: IndexState,
+  cache: SearchCache,
+  { directoryLiterals, matchDirectory }: TextPattern,
+): Task<Bitset> {
   const { paths, foldedPaths } = directories;
-  const rows = Bitset.createEmpty();
-  yield* runInSlices(paths.length, DIRECTORIES_PER_SLICE, (start, end) => {
-    rows.reserveRows(state.entries.rowCount);
-    for (let id = start; id < end; id++) {
-      if (matchDirectory(paths[id]!, foldedPaths[id]!)) addDirectoryRows(directories, id, rows);
-    }
-  });
+  let ids = cache.directoryIds;
+  for (const literal of directoryLiterals) {
+    const holdsLiteral = createLiteralMatcher(literal);
+    ids = yield* cache.matchLiteral(literal, ids, (candidateIds) =>
+      retainRowsInSlices(candidateIds, (id) => holdsLiteral(foldedPaths[id]!)),
+    );
+  }
+  if (matchDirectory !== null) {
+    const acceptedIds = (ids = ids.createCopy());
+    yield* runInSlices(ids.blockCount, PREDICATE_BLOCKS_PER_SLICE, (start, end) =>
+      acceptedIds.retainRows(start, end, (id) => matchDirectory(paths[id]!, foldedPaths[id]!)),
+    );
+  }
+  const rows = Bitset.createEmpty(entries.rowCount);
+  yield* visitRowsInSlices(ids, (id) => addDirectoryRows(directories, id, rows));
   return rows;
 }
 
-function* matchLiteral(
-  state: IndexState,
+function* matchNameLiteral(
+  { substrings }: IndexState,
   cache: SearchCache,
   literal: NameLiteral,
   candidates: Bitset,
@@ -43,27 +59,43 @@ function* matchLiteral(
   if (literal.text.includes(NAME_SEPARATOR)) return Bitset.createEmpty();
   const prefix = literal.isAtStart ? NAME_SEPARATOR : '';
   const text = prefix + literal.text + (literal.isAtEnd ? NAME_SEPARATOR : '');
-  const earlier = cache.findSubstringResult(text, candidates);
-  if (earlier?.text === text) return earlier.rows;
-  const rows = (earlier?.rows ?? candidates).createCopy();
-  yield* state.substrings.retainRowsContaining(text, rows);
-  cache.storeSubstringResult({ text, candidates, rows });
-  return rows;
+  return yield* cache.matchLiteral(literal, candidates, (rows) =>
+    substrings.retainRowsContaining(text, rows),
+  );
 }
 
-/** The result may be cached or be `candidates` itself, so it must not be changed. */
+function* applyPlainNameRule(
+  { entries }: IndexState,
+  { length, isSufficient }: PlainNameRule,
+  { rows, matchName }: PendingRows,
+): Task<TextMatches> {
+  const otherRows = rows.createCopy().intersectWith(entries.nonPlainNameRows);
+  const plainRows = rows.createCopy().subtractRows(otherRows);
+  yield* runInSlices(plainRows.blockCount, BLOCK_SLICE_LENGTH, (start, end) =>
+    entries.names.retainRowsOfLength(length, plainRows, start, end),
+  );
+  if (isSufficient) return { certainRows: plainRows, pending: [{ rows: otherRows, matchName }] };
+  const pending = [{ rows: plainRows.uniteWith(otherRows), matchName }];
+  return { certainRows: Bitset.createEmpty(), pending };
+}
+
 function* matchPattern(
   state: IndexState,
   cache: SearchCache,
-  { matchDirectory, nameLiterals }: TextPattern,
+  pattern: TextPattern,
   candidates: Bitset,
-): Task<Bitset> {
+): Task<TextMatches> {
+  const { directoryLiterals, matchDirectory, nameLiterals, matchName, plainNameRule } = pattern;
   let rows = candidates;
-  if (matchDirectory !== null) {
-    rows = rows.createCopy().intersectWith(yield* matchDirectories(state, matchDirectory));
+  if (directoryLiterals.length > 0 || matchDirectory !== null) {
+    rows = rows.createCopy().intersectWith(yield* matchDirectories(state, cache, pattern));
   }
-  for (const literal of nameLiterals) rows = yield* matchLiteral(state, cache, literal, rows);
-  return rows;
+  for (const literal of nameLiterals) rows = yield* matchNameLiteral(state, cache, literal, rows);
+  if (matchName === null) return { certainRows: rows, pending: [] };
+  if (plainNameRule !== null) {
+    return yield* applyPlainNameRule(state, plainNameRule, { rows, matchName });
+  }
+  return { certainRows: Bitset.createEmpty(), pending: [{ rows, matchName }] };
 }
 
 /** Decides `candidates` as far as that is possible without a call of `matchName`. */
@@ -73,12 +105,13 @@ export function* matchTextFilter(
   alternatives: readonly TextPattern[],
   candidates: Bitset,
 ): Task<TextMatches> {
-  let certainRows: Bitset | undefined;
+  let certainRows = Bitset.createEmpty();
   const pending: PendingRows[] = [];
-  for (const pattern of alternatives) {
-    const rows = yield* matchPattern(state, cache, pattern, candidates);
-    if (pattern.matchName !== null) pending.push({ rows, matchName: pattern.matchName });
-    else certainRows = certainRows === undefined ? rows : certainRows.createUnion(rows);
+  for (const [index, pattern] of alternatives.entries()) {
+    if (index > 0) yield;
+    const matches = yield* matchPattern(state, cache, pattern, candidates);
+    certainRows = index === 0 ? matches.certainRows : certainRows.createUnion(matches.certainRows);
+    pending.push(...matches.pending.filter(({ rows }) => !rows.isEmpty()));
   }
-  return { certainRows: certainRows ?? Bitset.createEmpty(), pending };
+  return { certainRows, pending };
 }
