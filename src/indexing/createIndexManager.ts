@@ -14,6 +14,7 @@ import { ManagerLifecycle } from './managerLifecycle';
 import { ReportLog } from './reportedPaths';
 import { StatusPublisher } from './statusPublisher';
 import { SyncScheduler } from './syncScheduler';
+import { TimeSlicer } from './timeSlicer';
 import type { IndexingServices, IndexManager } from './types';
 import { VolumeEditor } from './volumeEditor';
 
@@ -33,6 +34,7 @@ function createContext(options: IndexManagerOptions): IndexingContext {
   const writer = new IndexWriter({
     storage,
     index,
+    timeSlicer: new TimeSlicer(services.appLifecycle),
     maxEntryCount,
     listIndexVolumes: () => listIndexVolumes(state.getState(), settings.getState()),
     onChange: () => publisher.recordIndexChange(),

@@ -23,6 +23,8 @@ export interface VolumeRuntime {
 export interface IndexState {
   isLoaded: boolean;
   isStopped: boolean;
+  /** True while a rebuild reads the stored entries, before its traversals start. */
+  isRebuildStarting: boolean;
   configuration: VolumeConfiguration;
   runtimes: Readonly<Record<string, Partial<VolumeRuntime>>>;
   /** A problem that belongs to no single volume. */
@@ -35,6 +37,7 @@ export function createIndexStateStore(): IndexStateStore {
   return createStore<IndexState>(() => ({
     isLoaded: false,
     isStopped: false,
+    isRebuildStarting: false,
     configuration: { volumes: [], excludedDirectories: [] },
     runtimes: {},
     problem: null,

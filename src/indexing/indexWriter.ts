@@ -1,21 +1,24 @@
 import type { IndexVolume, SearchIndexWriter } from '@/engine/types';
-import { pauseIfBusy } from '@/lib/pauseIfBusy';
 import { createSerialQueue } from '@/lib/serialQueue';
-import { runTask, type Task } from '@/lib/task';
+import type { Task } from '@/lib/task';
 import type { DirectoryChange } from '@/model/fileEntry';
 import type { EntryCursor, Storage } from '@/storage';
 
 import { countDiffItems, type DirectoryDiff } from './directoryDiff';
 import { EntryLimit } from './entryLimit';
+import type { TimeSlicer } from './timeSlicer';
 
 interface IndexWriterOptions {
   storage: Storage;
   index: SearchIndexWriter;
+  timeSlicer: TimeSlicer;
   maxEntryCount: number;
   /** The volumes that may have entries now. */
   listIndexVolumes: () => IndexVolume[];
   onChange: () => void;
 }
+
+type EngineTaskFactory<Result> = (index: SearchIndexWriter) => Task<Result>;
 
 interface WriteResult {
   storedChanges: DirectoryChange[];
@@ -43,7 +46,8 @@ export class IndexWriter {
   async loadIndex(storedVolumeIds: readonly string[]): Promise<void> {
     const isRestored = await this.runJob(async () => {
       const parts = this.isEngineEmpty ? await this.options.storage.snapshots.readSnapshot() : null;
-      const isValid = parts !== null && (await runTask(this.options.index.restoreSnapshot(parts)));
+      const isValid =
+        parts !== null && (await this.runTask((index) => index.restoreSnapshot(parts)));
       this.volumeIds = new Set(storedVolumeIds);
       await this.setEngineVolumes(this.options.listIndexVolumes());
       return isValid;
@@ -80,8 +84,8 @@ export class IndexWriter {
   }
 
   /** Runs a task that reads the engine through its writer interface. */
-  runEngineTask<Result>(createTask: (index: SearchIndexWriter) => Task<Result>): Promise<Result> {
-    return this.runJob(() => runTask(createTask(this.options.index)));
+  runEngineTask<Result>(createTask: EngineTaskFactory<Result>): Promise<Result> {
+    return this.runJob(() => this.runTask(createTask));
   }
 
   /** `getDiffs` is called when the write is next, so that it can drop what has become outdated. */
@@ -111,7 +115,7 @@ export class IndexWriter {
     return this.runJob(async () => {
       await this.deleteObsoleteVolumes();
       if (!this.isSnapshotOutdated) return;
-      const parts = await runTask(this.options.index.createSnapshot());
+      const parts = await this.runTask((index) => index.createSnapshot());
       await this.options.storage.snapshots.replaceSnapshot(parts);
       this.isSnapshotOutdated = false;
     });
@@ -133,14 +137,17 @@ export class IndexWriter {
   }
 
   private runJob<Result>(job: () => Promise<Result>): Promise<Result> {
-    return this.enqueue(() => pauseIfBusy().then(job));
+    return this.enqueue(() => this.options.timeSlicer.pauseIfBusy().then(job));
+  }
+
+  private runTask<Result>(createTask: EngineTaskFactory<Result>): Promise<Result> {
+    return this.options.timeSlicer.runTask(createTask(this.options.index));
   }
 
   private async applyChanges(changes: readonly DirectoryChange[]): Promise<void> {
     if (changes.length === 0) return;
     this.isSnapshotOutdated = true;
-    await pauseIfBusy();
-    await runTask(this.options.index.applyChanges(changes));
+    await this.runTask((index) => index.applyChanges(changes));
     this.options.onChange();
   }
 
@@ -151,7 +158,7 @@ export class IndexWriter {
     });
     this.volumeIds = volumeIds;
     this.isEngineEmpty = false;
-    await runTask(this.options.index.setVolumes(volumes));
+    await this.runTask((index) => index.setVolumes(volumes));
     this.options.onChange();
   }
 

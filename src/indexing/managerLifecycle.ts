@@ -60,11 +60,15 @@ export class ManagerLifecycle {
   async rebuildIndex(): Promise<void> {
     if (!(await this.tryLoading())) return;
     const { state, writer } = this.context;
+    const { scheduler } = this.parts;
+    state.setState({ isRebuildStarting: true });
+    await writer.loadEntryRows().catch((error) => scheduler.handleFailure(error));
     for (const { id } of state.getState().configuration.volumes) {
       updateRuntime(state, id, { needsRebuild: true });
     }
-    await writer.loadEntryRows().catch((error) => this.parts.scheduler.handleFailure(error));
-    await this.syncVolumes();
+    scheduler.restartSyncs();
+    state.setState({ isRebuildStarting: false });
+    await scheduler.waitUntilIdle();
   }
 
   async requestNewVolumes(): Promise<void> {

@@ -85,6 +85,12 @@ function mergeInnerVolumes(
   }, configuration);
 }
 
+/** Two drives can be mounted at one path in turn. */
+function isSameDirectory({ root, uuid }: VolumeRecord, added: NewVolume): boolean {
+  const isOtherDrive = uuid !== null && added.uuid !== null && uuid !== added.uuid;
+  return root?.canonicalPath === added.root.canonicalPath && !isOtherDrive;
+}
+
 /** One directory granted twice stays one volume, with its entries and the grant that works. */
 function planRepeatedRoot(
   configuration: VolumeConfiguration,
@@ -113,17 +119,18 @@ export function planRootAddition(
 ): RootPlan {
   const { root } = added;
   const otherVolumes = configuration.volumes.filter(({ id }) => id !== added.id);
-  const equalVolume = otherVolumes.find(
-    (other) => other.root?.canonicalPath === root.canonicalPath,
-  );
+  const equalVolume = otherVolumes.find((other) => isSameDirectory(other, added));
   if (equalVolume) {
     return planRepeatedRoot(configuration, equalVolume, added, isAvailable(equalVolume));
   }
 
+  const regrantedVolume = configuration.volumes.find(({ id }) => id === added.id);
   const outerVolume = otherVolumes.find(
     (other) => isAvailable(other) && findMergePath(other, added, configuration, settings) !== null,
   );
-  if (outerVolume) return { configuration, volumeId: outerVolume.id, isAlreadyIndexed: true };
+  if (outerVolume && !regrantedVolume) {
+    return { configuration, volumeId: outerVolume.id, isAlreadyIndexed: true };
+  }
 
   // The name is chosen last, so that a merged volume does not take it.
   const unnamedVolume = { ...added, displayName: '' };
@@ -133,8 +140,7 @@ export function planRootAddition(
     settings,
   );
   const displayName =
-    configuration.volumes.find(({ id }) => id === added.id)?.displayName ??
-    createDisplayName(root.name, root, merged.volumes);
+    regrantedVolume?.displayName ?? createDisplayName(root.name, root, merged.volumes);
   return {
     configuration: withVolume(merged, { ...added, displayName }),
     volumeId: added.id,

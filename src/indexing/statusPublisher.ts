@@ -81,7 +81,7 @@ export class StatusPublisher {
       volumes,
       excludedDirectories: state.configuration.excludedDirectories,
       fileCount: this.index.getFileCount(),
-      isIndexing: volumes.some((volume) => volume.state === 'indexing'),
+      isIndexing: state.isRebuildStarting || volumes.some((volume) => volume.state === 'indexing'),
       lastSyncAt: syncTimes.length === 0 ? null : Math.max(...syncTimes),
       problem: state.problem ?? problems[0] ?? null,
       changeCount: this.changeCount,

@@ -19,7 +19,7 @@ async function setVolumeAccess(
   access: AccessStatus,
 ): Promise<void> {
   if (getRuntime(state.getState(), volume).access === access) return;
-  updateRuntime(state, volume.id, { access });
+  updateRuntime(state, volume.id, { access, problem: null });
   await writer.updateVolumes();
   publisher.publishStatus();
 }

@@ -1,5 +1,4 @@
 import type { SnapshotPart } from '@/engine/types';
-import { pauseIfBusy } from '@/lib/pauseIfBusy';
 
 import type { Connection } from './connection';
 import { decodeSqlText, encodeSqlText } from './sqlText';
@@ -37,7 +36,6 @@ export function createSnapshotRepository(connection: Connection): SnapshotReposi
       connection.runTransaction(async (database) => {
         await database.runStatement('DELETE FROM snapshot_parts');
         for (const { key, data } of parts) {
-          await pauseIfBusy();
           await database.runStatement('INSERT INTO snapshot_parts (key, data) VALUES (?, ?)', [
             key,
             typeof data === 'string' ? encodeSqlText(data) : data,
