@@ -6,6 +6,9 @@ import type { TextPattern } from './types';
 /** A path term that starts with this is matched from the start of the path. */
 export const ROOT_ANCHOR = '//';
 
+/** A directory path ends in `/`, so `*chat*` + `/` says no more than `*chat*`: one literal. */
+const IMPLIED_TAIL = /([^/*?])\*+\/$/;
+
 export function hasWildcard(term: string): boolean {
   return term.includes('*') || term.includes('?');
 }
@@ -57,7 +60,7 @@ export function compileTextTerm(term: string): TextPattern[] {
   const isAnchored = term.startsWith(ROOT_ANCHOR) && term !== ROOT_ANCHOR;
   const directoryGlob = isAnchored ? directory.slice(1) : `*${directory}`;
   if (name === '' || hasWildcard(term)) {
-    return [createPattern(`${directoryGlob}*`, name || '*', fold)];
+    return [createPattern(`${directoryGlob.replace(IMPLIED_TAIL, '$1')}*`, name || '*', fold)];
   }
   // The term ends either inside the parent's path or inside the entry's own name.
   return [

@@ -25,10 +25,19 @@ const PREFIXES = FILTER_DEFINITIONS.flatMap(({ prefix, suggestedOperators = ['']
 /** One letter fits too many values and directories to be a hint of any. */
 const MIN_COMPLETED_TERM_LENGTH = 2;
 
-function findLexemeAtCursor({ text, cursor }: SuggestionRequest): Lexeme | undefined {
-  const lexeme = splitIntoLexemes(text)
-    .filter(({ start }) => start <= cursor)
-    .pop();
+function isUnfinishedFilter(lexeme: Lexeme, now: number): boolean {
+  return lexeme.type === 'filter' && isRejection(lexeme.definition.parseValue(lexeme.value, now));
+}
+
+function findLexemeAtCursor({ text, cursor, now }: SuggestionRequest): Lexeme | undefined {
+  // A prefix that was put in front of a word reads that word as its value, but must not replace it.
+  const typedLexeme = text[cursor] === ' ' ? splitIntoLexemes(text.slice(0, cursor)).pop() : null;
+  const lexeme =
+    typedLexeme && canAppendToken(typedLexeme) && isUnfinishedFilter(typedLexeme, now)
+      ? typedLexeme
+      : splitIntoLexemes(text)
+          .filter(({ start }) => start <= cursor)
+          .pop();
   if (lexeme === undefined || cursor <= lexeme.end) return lexeme;
   return isOpenEnded(lexeme, cursor) ? { ...lexeme, end: cursor } : undefined;
 }
@@ -43,9 +52,13 @@ function createTokenSuggestion(
 }
 
 /** Offers `prefixes` as a new token, after `lexeme` or else at the cursor. */
-function suggestNewTokens(prefixes: string[], lexeme: Lexeme | undefined, cursor: number) {
-  const start = lexeme?.end ?? cursor;
-  const separator = lexeme === undefined ? '' : ' ';
+function suggestNewTokens(
+  prefixes: string[],
+  lexeme: Lexeme | undefined,
+  request: SuggestionRequest,
+) {
+  const start = lexeme?.end ?? request.cursor;
+  const separator = /\S/.test(request.text.charAt(start - 1)) ? ' ' : '';
   return prefixes.map((label): Suggestion => {
     return { type: 'prefix', label, replacement: separator + label, start, end: start };
   });
@@ -71,9 +84,8 @@ function suggestForFilter(lexeme: FilterLexeme, request: SuggestionRequest): Sug
       createTokenSuggestion(lexeme, 'date', 'Pick a date…', definition.prefix + head),
     );
   }
-  const isFinished =
-    !isRejection(definition.parseValue(lexeme.value, request.now)) && canAppendToken(lexeme);
-  return suggestions.concat(suggestNewTokens(isFinished ? PREFIXES : [], lexeme, request.cursor));
+  const isFinished = !isUnfinishedFilter(lexeme, request.now) && canAppendToken(lexeme);
+  return suggestions.concat(suggestNewTokens(isFinished ? PREFIXES : [], lexeme, request));
 }
 
 /** `vid` fits `kind:videos`, and `.pd` fits `ext:pdf`. */
@@ -108,9 +120,7 @@ function suggestForTerm(lexeme: TermLexeme, request: SuggestionRequest): Suggest
   const word = foldText(lexeme.isNegated ? lexeme.text.slice(1) : lexeme.text);
   const fittingPrefixes = PREFIXES.filter((prefix) => prefix.startsWith(word));
   const otherPrefixes = PREFIXES.filter((prefix) => !prefix.startsWith(word));
-  const newTokens = canAppendToken(lexeme)
-    ? suggestNewTokens(otherPrefixes, lexeme, request.cursor)
-    : [];
+  const newTokens = canAppendToken(lexeme) ? suggestNewTokens(otherPrefixes, lexeme, request) : [];
   const directories = suggestDirectories(lexeme, request);
   return [
     ...fittingPrefixes.map((prefix) => createTokenSuggestion(lexeme, 'prefix', prefix)),
@@ -124,7 +134,7 @@ function suggestForLexeme(lexeme: Lexeme | undefined, request: SuggestionRequest
   const symbols = SYMBOLS.map((label): Suggestion => {
     return { type: 'symbol', label, replacement: label, start: cursor, end: cursor };
   });
-  if (lexeme === undefined) return [...suggestNewTokens(PREFIXES, lexeme, cursor), ...symbols];
+  if (lexeme === undefined) return [...suggestNewTokens(PREFIXES, lexeme, request), ...symbols];
   if (lexeme.type === 'term') return [...suggestForTerm(lexeme, request), ...symbols];
   const suggestions = suggestForFilter(lexeme, request);
   return lexeme.definition.isVerbatim ? [...symbols, ...suggestions] : suggestions;

@@ -6,7 +6,7 @@ export type FoldFunction = (text: string) => string;
 export const QUOTE_CHARACTERS = '"“”„«»';
 
 const QUOTE = new RegExp(`[${QUOTE_CHARACTERS}]`, 'g');
-const APOSTROPHE = /[‘’ʼ´]/g;
+const APOSTROPHE = /[‘’ʼ´\u1ffd]/g;
 const WHITESPACE = /[\s\u0085]/g;
 const ACCENTED_LATIN_OR_GREEK_LETTER = /([a-z\u00df-\u02af\u0370-\u03ff])[\u0300-\u036f]+/g;
 
