@@ -99,6 +99,7 @@ module.exports = defineConfig([
       globals: {
         __dirname: 'readonly',
         jest: 'readonly',
+        beforeEach: 'readonly',
         afterEach: 'readonly',
         expect: 'readonly',
       },

@@ -54,3 +54,8 @@ for (const method of ['warn', 'error']) {
 
 // A warning fails the test that caused it.
 afterEach(() => expect(consoleMessages.splice(0)).toEqual([]));
+
+// The whole app runs on real timers, so React updates outside `act` are expected.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

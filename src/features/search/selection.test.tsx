@@ -63,7 +63,10 @@ test('a new query clears the selection', async () => {
 test('where the platform can drag, a selected row drags the selected files', async () => {
   const { services } = await renderWithSelection(FILES, { capabilities: { hasDragSource: true } });
   await waitFor(() => {
-    const names = services.views.getDraggableEntries().map((entry) => entry.name);
+    const names = services.views
+      .getDraggableEntries()
+      .flat()
+      .map((entry) => entry.name);
     expect(new Set(names)).toEqual(new Set(['a.txt', 'b.txt']));
   });
 });

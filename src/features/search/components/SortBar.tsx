@@ -1,5 +1,4 @@
 import Slider from '@react-native-community/slider';
-import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -72,7 +71,7 @@ function IconSizeSlider() {
   );
 }
 
-export const SortBar = memo(function SortBar() {
+export function SortBar() {
   const { settings } = useContainer();
   const isGrid = useSettings((state) => state.viewMode === 'grid');
 
@@ -98,4 +97,4 @@ export const SortBar = memo(function SortBar() {
       {isGrid && <IconSizeSlider />}
     </View>
   );
-});
+}
