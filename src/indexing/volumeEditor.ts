@@ -141,12 +141,14 @@ export class VolumeEditor {
   }
 
   private async removeExcludedDirectories(previous: VolumeConfiguration): Promise<void> {
+    const { storage, writer } = this.context;
     for (const volume of this.configuration.volumes) {
       const previousPaths = listExcludedPaths(volume, previous);
-      const diffs = listExcludedPaths(volume, this.configuration)
-        .filter((path) => !previousPaths.includes(path))
-        .map(createRemovalDiff);
-      await this.context.writer.writeDiffs(volume.id, () => diffs);
+      for (const path of listExcludedPaths(volume, this.configuration)) {
+        if (previousPaths.includes(path)) continue;
+        if (!(await storage.entries.hasDirectory(volume.id, path))) continue;
+        await writer.writeDiffs(volume.id, () => [createRemovalDiff(path)]);
+      }
     }
   }
 
