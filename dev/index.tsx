@@ -1,4 +1,8 @@
-import '@expo/metro-runtime';
+// NativeWind's browser runtime throws unless this style sheet loads first. So this file imports
+// no component, and leaves @expo/metro-runtime, which does, to startPreview.
+import '../global.css';
+// Installs the loader behind `import()`.
+import 'expo';
 
 import './shell/shell.css';
 import './system/system.css';

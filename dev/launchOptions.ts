@@ -6,7 +6,8 @@ export interface LaunchOptions {
   frame?: 'off';
   /** `on` draws the status bar and the gesture bar, with their insets, outside the frame too. */
   systemBars?: 'on';
-  platform?: FakePlatform;
+  /** Not named `platform`: the dev server answers that parameter with an app manifest. */
+  os?: FakePlatform;
   /** An ISO 8601 time at which the app's clock stands still. */
   now?: string;
 }
@@ -17,7 +18,7 @@ export function parseLaunchOptions(search: string): LaunchOptions {
   return {
     frame: parameters.get('frame') === 'off' ? 'off' : undefined,
     systemBars: parameters.get('systemBars') === 'on' ? 'on' : undefined,
-    platform: (['android', 'ios'] as const).find((name) => name === parameters.get('platform')),
+    os: (['android', 'ios'] as const).find((name) => name === parameters.get('os')),
     now: Number.isNaN(Date.parse(now)) ? undefined : now,
   };
 }

@@ -65,7 +65,7 @@ export async function createPreviewDevice(options: LaunchOptions): Promise<Previ
   const store = createDeviceStore();
   const isFirstLaunch = store.getState().createdAt === null;
   const createdAt = store.getState().createdAt ?? clock.getTime();
-  const platform = options.platform ?? store.getState().platform;
+  const platform = options.os ?? store.getState().platform;
 
   const fileSource = new PreviewFileSource(clock, store);
   const storage = new PreviewStorage(fileSource.disk, createdAt);

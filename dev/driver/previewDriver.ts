@@ -58,7 +58,7 @@ export class PreviewDriver {
     await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
 
     const launchOptions = {
-      platform,
+      os: platform,
       now: FIXED_TIME,
       ...(!hasFrame && { frame: 'off', systemBars: 'on' }),
     } satisfies LaunchOptions;

@@ -24,7 +24,7 @@
   height: min(844px, 100vh - 56px);
   border: 10px solid #08080a;
   border-radius: 46px;
-  background: light-dark(#f1f2f6, #0a0a0a);
+  background: #08080a;
   box-shadow:
     0 0 0 2px #55585f,
     0 24px 60px #0004;
