@@ -1,4 +1,4 @@
-import type { DirectoryListing } from '@/services';
+import type { DirectoryListing, TrashOutcome } from '@/services';
 import type { FakeServices } from '@test/fakes/fakeServices';
 
 import type { DeviceState } from './deviceState';
@@ -38,6 +38,9 @@ export function createDeviceControls(
     },
     failCalls(...parameters: Parameters<FakeServices['fileSource']['faults']['failCalls']>) {
       fileSource.faults.failCalls(...parameters);
+    },
+    setTrashOutcome(outcome: TrashOutcome) {
+      fileSource.trash.outcome = outcome;
     },
     revokeAccess() {
       for (const { root } of Object.values(store.getState().grants)) fileSource.revokeAccess(root);

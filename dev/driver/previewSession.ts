@@ -75,7 +75,7 @@ export class PreviewSession {
     await this.page.getByLabel('Search files').fill(text);
   }
 
-  /** In list order. A result's test id is `result:` and its display path. */
+  /** In DOM order, which differs from list order once rows are recycled. A result's test id is `result:` and its display path. */
   getResults(): Locator {
     return this.page.getByTestId(/^result:/);
   }

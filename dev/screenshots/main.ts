@@ -73,6 +73,8 @@ async function captureScene(
   try {
     if (rootPath !== null) await preview.indexDirectory(rootPath);
     await arrange?.(preview);
+    // A finger leaves no hover state.
+    await page.mouse.move(0, 0);
     await page.waitForTimeout(ANIMATION_DELAY_MS);
     for (const colorScheme of colorSchemes) {
       await page.emulateMedia({ colorScheme });

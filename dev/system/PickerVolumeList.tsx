@@ -57,7 +57,7 @@ export function PickerVolumeList({ storage, platform, onOpen }: PickerVolumeList
       <PickerRow
         icon="laptop-outline"
         title="A folder on this computer"
-        detail="Stays in this browser, and is never changed"
+        detail="Never uploaded or changed"
         onClick={() => directoryInput.current?.click()}
       />
       <input

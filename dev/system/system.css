@@ -20,36 +20,36 @@
   scrollbar-width: none;
 }
 
-.system-bars {
+.system-bars > * {
   position: fixed;
-  inset: 0;
   z-index: 3000;
-  color: #fff;
-  mix-blend-mode: difference;
+  /* Black over a light screen and white over a dark one. */
+  backdrop-filter: grayscale(1) invert(1) contrast(50);
+  mask: center / contain no-repeat;
   pointer-events: none;
 }
 
-.system-status-bar {
-  display: flex;
-  align-items: center;
-  gap: 5px;
-  height: var(--inset-top);
-  padding: 0 24px;
-  font: 14px DMSans-SemiBold;
+.system-time,
+.system-status-icons {
+  top: 12px;
+  width: 60px;
+  height: 14px;
+}
 
-  time {
-    flex: 1;
-  }
+.system-time {
+  left: 26px;
+}
+
+.system-status-icons {
+  right: 24px;
 }
 
 .system-gesture-bar {
-  position: absolute;
   bottom: 8px;
   left: calc(50% - 54px);
   width: 108px;
   height: 4px;
   border-radius: 2px;
-  background: currentColor;
 }
 
 .system-drag-source {
