@@ -2,10 +2,7 @@ import type { Task } from '@/lib/task';
 
 type SliceProcessor = (start: number, end: number) => void;
 
-/**
- * Calls `processSlice` on consecutive parts of `[start, end)` and yields between them. Hot loops
- * belong in that callback: a loop inside a transpiled generator is several times slower.
- */
+/** Calls `processSlice` on consecutive parts of `[start, end)` and yields between them. */
 export function* runInRangeSlices(
   start: number,
   end: number,

@@ -1,5 +1,7 @@
 import type { Task } from '@/lib/task';
-import type { NumberRange, TokenFilter } from '@/query/types';
+import type { FileKind } from '@/model/fileKind';
+import { foldText } from '@/query';
+import type { TokenFilter } from '@/query/types';
 
 import { Bitset } from '../bitset';
 import { UNKNOWN_SIZE } from '../entryTable';
@@ -7,10 +9,13 @@ import type { IndexState } from '../indexState';
 import { retainRowsInSlices } from '../rowSet';
 import { LIGHT_SLICE_LENGTH, runInSlices } from '../slices';
 import { findLowerBound } from '../sortedRowList';
+import type { SearchCache } from './searchCache';
+import { matchNameLiteral } from './textFilter';
 
 const UNKNOWN_TIME = 0;
 
 type ColumnFilter = Exclude<TokenFilter, { type: 'text' }>;
+type RangeFilter = Extract<TokenFilter, { type: 'size' | 'modified' }>;
 
 function* markListedRows(rowCount: number, rowLists: Uint32Array[]): Task<Bitset> {
   const rows = Bitset.createEmpty(rowCount);
@@ -23,67 +28,68 @@ function* markListedRows(rowCount: number, rowLists: Uint32Array[]): Task<Bitset
 }
 
 /** The values of a range are adjacent in their sort order, so only the smaller side is marked. */
-function* retainRowsInRange(
+function* matchRange(
   { entries, orders }: IndexState,
-  field: 'size' | 'modified',
-  range: NumberRange,
-  rows: Bitset,
-): Task<void> {
-  const values = field === 'size' ? entries.sizes : entries.modifiedTimes;
-  const unknownValue = field === 'size' ? UNKNOWN_SIZE : UNKNOWN_TIME;
-  const sortedRows = orders.listSortedRows(field);
+  { type, range }: RangeFilter,
+  candidates: Bitset,
+): Task<Bitset> {
+  const values = type === 'size' ? entries.sizes : entries.modifiedTimes;
+  const unknownValue = type === 'size' ? UNKNOWN_SIZE : UNKNOWN_TIME;
+  const sortedRows = orders.listSortedRows(type);
   const rowCount = sortedRows.length;
-  const findRank = (isBefore: (value: number) => boolean) =>
-    findLowerBound(sortedRows, 0, rowCount, (row) => (isBefore(values[row]!) ? -1 : 1));
-  const start = findRank((value) => value < range.start);
-  const end = Math.max(
-    start,
-    findRank((value) => value < range.end),
-  );
-  const unknownRows = sortedRows.subarray(
-    Math.max(
-      start,
-      findRank((value) => value < unknownValue),
-    ),
-    Math.min(
-      end,
-      findRank((value) => value <= unknownValue),
-    ),
-  );
-  const excludedLists = unknownRows.length > 0 ? [unknownRows] : [];
+  const findRank = (value: number) =>
+    findLowerBound(sortedRows, 0, rowCount, (row) => values[row]! - value);
+  const start = findRank(range.start);
+  const end = Math.max(start, findRank(range.end));
+  // Sizes and times are whole numbers.
+  const unknownRows = sortedRows.subarray(findRank(unknownValue), findRank(unknownValue + 1));
+  const excludedLists =
+    unknownValue >= range.start && unknownValue < range.end ? [unknownRows] : [];
+
+  const rows = candidates.createCopy();
   if (end - start > rowCount / 2) {
     excludedLists.push(sortedRows.subarray(0, start), sortedRows.subarray(end));
   } else rows.intersectWith(yield* markListedRows(rowCount, [sortedRows.subarray(start, end)]));
   if (excludedLists.length > 0) rows.subtractRows(yield* markListedRows(rowCount, excludedLists));
+  return rows;
 }
 
-function* retainRowsWithExtension(
-  { entries }: IndexState,
+/** The end of the name narrows the rows; the column then rules out directories and `.env`. */
+function* matchExtensions(
+  state: IndexState,
+  cache: SearchCache,
   extensions: readonly string[],
-  rows: Bitset,
-): Task<void> {
+  candidates: Bitset,
+): Task<Bitset> {
+  const { entries } = state;
   const { extensionIds } = entries;
-  const isAcceptedById = new Uint8Array(entries.extensions.length);
-  extensions.forEach((extension) => {
+  const rows = Bitset.createEmpty(entries.rowCount);
+  for (const extension of extensions) {
     const extensionId = entries.findExtensionId(extension);
-    if (extensionId !== undefined) isAcceptedById[extensionId] = 1;
-  });
-  yield* retainRowsInSlices(rows, (row) => isAcceptedById[extensionIds[row]!] === 1);
+    if (extensionId === undefined) continue;
+    const literal = { text: foldText(`.${extension}`), isAtStart: false, isAtEnd: true };
+    const extensionRows = (yield* matchNameLiteral(state, cache, literal, candidates)).createCopy();
+    yield* retainRowsInSlices(extensionRows, (row) => extensionIds[row] === extensionId);
+    rows.uniteWith(extensionRows);
+    yield;
+  }
+  return rows;
+}
+
+function matchKinds({ entries }: IndexState, kinds: FileKind[], candidates: Bitset): Bitset {
+  const rows = Bitset.createEmpty(entries.rowCount);
+  kinds.forEach((kind) => rows.uniteWith(entries.getKindRows(kind)));
+  return rows.intersectWith(candidates);
 }
 
 /** Returns those of `candidates` that pass `filter`. */
 export function* matchColumnFilter(
   state: IndexState,
+  cache: SearchCache,
   filter: ColumnFilter,
   candidates: Bitset,
 ): Task<Bitset> {
-  const rows = candidates.createCopy();
-  if (filter.type === 'kind') {
-    const kindRows = Bitset.createEmpty(state.entries.rowCount);
-    filter.kinds.forEach((kind) => kindRows.uniteWith(state.entries.getKindRows(kind)));
-    rows.intersectWith(kindRows);
-  } else if (filter.type === 'extension') {
-    yield* retainRowsWithExtension(state, filter.extensions, rows);
-  } else yield* retainRowsInRange(state, filter.type, filter.range, rows);
-  return rows;
+  if (filter.type === 'kind') return matchKinds(state, filter.kinds, candidates);
+  if (filter.type !== 'extension') return yield* matchRange(state, filter, candidates);
+  return yield* matchExtensions(state, cache, filter.extensions, candidates);
 }

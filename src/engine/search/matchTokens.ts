@@ -44,7 +44,7 @@ function* applyToken(
   const matches =
     filter.type === 'text'
       ? yield* matchTextFilter(state, cache, filter.alternatives, rows.bitset)
-      : { certainRows: yield* matchColumnFilter(state, filter, rows.bitset), pending: [] };
+      : { certainRows: yield* matchColumnFilter(state, cache, filter, rows.bitset), pending: [] };
   const remainingRows = isNegated
     ? rows.bitset.createCopy().subtractRows(matches.certainRows)
     : matches.pending.reduce((union, { rows }) => union.createUnion(rows), matches.certainRows);

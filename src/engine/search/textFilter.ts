@@ -50,7 +50,7 @@ function* matchDirectories(
   return rows;
 }
 
-function* matchNameLiteral(
+export function* matchNameLiteral(
   { substrings }: IndexState,
   cache: SearchCache,
   literal: NameLiteral,
