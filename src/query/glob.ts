@@ -20,7 +20,7 @@ interface Subject {
 }
 
 export interface Glob {
-  /** The lengths that a plain text needs in order to match. */
+  /** The lengths that a plain text needs in order to match. Empty when none can match. */
   plainLength: NumberRange;
   matchText: TextPredicate;
   locateMatch: TextLocator;
@@ -89,8 +89,9 @@ export function compileGlob(source: string, fold: FoldFunction): Glob {
   }
 
   const minLength = segments.reduce((sum, segment) => sum + segment.minLength, 0);
+  const lengthLimit = segments.length > 1 ? Infinity : minLength + 1;
   return {
-    plainLength: { start: minLength, end: segments.length > 1 ? Infinity : minLength + 1 },
+    plainLength: { start: minLength, end: isPlainText(fold(source)) ? lengthLimit : minLength },
     matchText: (text, foldedText) => matchSegments(segments, createSubject(text, foldedText)),
     locateMatch(text) {
       const ranges: NumberRange[] = [];

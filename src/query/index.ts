@@ -1,6 +1,6 @@
 export { createKindToken } from './filters/kindFilter';
 export { HELP_SECTIONS } from './help/helpSections';
-export type { HelpExample, HelpSample, HelpSection } from './help/types';
+export type { HelpExample, HelpSample } from './help/types';
 export { getHighlightRanges } from './highlights';
 export { MAX_QUERY_LENGTH, parseQueryText } from './parser';
 export { listPlainTerms, listRewrites, replacePlainTerm, type QueryRewrite } from './rewrites';

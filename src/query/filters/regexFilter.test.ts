@@ -78,6 +78,22 @@ test.each([
   expect(alternatives.map(({ nameLiterals }) => nameLiterals.map(formatLiteral))).toEqual(expected);
 });
 
+test.each(['^', '.', '.*', '^.+'])(
+  'the pattern %p matches every name without a predicate',
+  (pattern) => {
+    const { alternatives } = parseTokens(`regex:${pattern}`)[0].filter;
+    expect(alternatives).toMatchObject([{ nameLiterals: [], matchName: null }]);
+  },
+);
+
+test('a re2js pattern matches where Int32Array.from reads a Set as empty, as on Hermes', () => {
+  const spy = jest.spyOn(Int32Array, 'from');
+  spy.mockImplementation((source) => new Int32Array(Array.prototype.slice.call(source)));
+  const paths = findPaths(index, 'regex:(.*)*[y]');
+  spy.mockRestore();
+  expect(paths).toEqual(['x{y}']);
+});
+
 test('an accepted pattern finds what RegExp finds in the composed names', () => {
   const atoms = String.raw`a B s k é ß . \. \* \d \s \S [^a] [] [^] (a|s) (ab) (a*) (?=s)s 🌋`;
   const terms = fc

@@ -10,6 +10,9 @@ import type { FilterDefinition } from './types';
 
 const parser = new RegExpParser({ ecmaVersion: 2024 });
 
+/** The first keystrokes of most patterns, such as `^` and `.*`, match every name. */
+const UNIVERSAL_PATTERN = /^\^?(?:\.[*+]?)?$/;
+
 function parsePattern(source: string, mode: { unicode: boolean }): AST.Pattern | RegExpSyntaxError {
   try {
     return parser.parsePattern(source, 0, source.length, mode);
@@ -35,7 +38,9 @@ function createTextPatterns(pattern: AST.Pattern, matcher: RegexMatcher): TextPa
     matchDirectory: null,
     plainNameRule: null,
     nameLiterals: [],
-    matchName: (name) => matcher.hasMatch(composeText(name)),
+    matchName: UNIVERSAL_PATTERN.test(pattern.raw)
+      ? null
+      : (name) => matcher.hasMatch(composeText(name)),
     locateInName(name) {
       const range = matcher.findMatch(composeText(name));
       return range && mapToOriginalRanges(name, composeText, [range]);

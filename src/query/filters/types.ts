@@ -14,7 +14,7 @@ export interface AcceptedFilter {
   cacheKey: string;
 }
 
-export type FilterResult = AcceptedFilter | Rejection;
+type FilterResult = AcceptedFilter | Rejection;
 
 export interface FilterDefinition {
   /** Lower case, with the colon. */

@@ -7,7 +7,9 @@ import { printPattern } from './printPattern';
 
 /** Hermes has no regex timeout. Within these limits, the worst name takes under a frame there. */
 const MAX_BACKTRACKING_STEP_COUNT = 400_000;
-const MAX_ACTIVE_STATE_COUNT = 64;
+const MAX_ACTIVE_STATE_COUNT = 40;
+/** `test` builds DFA states lazily: fast on average, but at worst 0.1 ms for each character. */
+const MAX_DFA_TEXT_LENGTH = 80;
 /** re2js takes about 3 ms to compile each `\p{…}`. */
 const MAX_PROPERTY_ESCAPE_COUNT = 3;
 /** Nested groups are visited recursively, and Hermes overflows its native stack near 190. */
@@ -32,7 +34,8 @@ function createNativeMatcher(source: string): RegexMatcher {
 function createLinearMatcher(source: string): RegexMatcher {
   const regex = RE2JS.compile(source, RE2JS.CASE_INSENSITIVE | RE2JS.DOTALL);
   return {
-    hasMatch: (text) => regex.test(text),
+    hasMatch: (text) =>
+      text.length <= MAX_DFA_TEXT_LENGTH ? regex.test(text) : regex.matcher(text).find(),
     findMatch(text) {
       const matcher = regex.matcher(text);
       return matcher.find() ? { start: matcher.start(), end: matcher.end() } : null;
