@@ -6,7 +6,7 @@ import { HEAVY_SLICE_LENGTH, runInSlices } from '../slices';
 import type { SearchIndexReader } from '../types';
 import { findApproximateMatch } from './approximateMatch';
 
-/** Counts do not depend on the order, and in this one a capped scan covers the newest entries. */
+/** Any order gives the same counts. */
 export const NEWEST_FIRST: SortOrder = { field: 'modified', direction: 'desc' };
 
 const MIN_LETTER_COUNT = 3;
@@ -14,6 +14,8 @@ const MAX_TERM_LENGTH = 32;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
 /** Comparing an excerpt takes some microseconds per character of the term. */
 const MAX_COMPARED_CHARACTER_COUNT = 40_000;
+/** A prime above any row count: stepping by it visits each row once, and samples them evenly. */
+const SAMPLING_STRIDE = 15_485_863;
 
 const LETTER = /[a-z\u00aa-\u1fff\u3040-\ud7ff]/g;
 const FIRST_TO_LAST_LETTER = new RegExp(`${LETTER.source}(?:.*${LETTER.source})?`);
@@ -79,7 +81,7 @@ function* countExcerpts(
   yield* runInSlices(rows.length, HEAVY_SLICE_LENGTH / 4, (start, end) => {
     for (let position = start; position < end; position++) {
       if (countByExcerpt.size >= maxExcerptCount) return;
-      const name = view.getFoldedName(rows[position]!);
+      const name = view.getFoldedName(rows[(position * SAMPLING_STRIDE) % rows.length]!);
       for (let piece = 0; piece < pieces.length; piece++) addExcerpts(name, pieces[piece]!);
     }
   });
