@@ -5,3 +5,4 @@ export { getSortOrder, setSortOrder } from './sortOrder';
 export { useIndexTask } from './useIndexTask';
 export { useRootActions } from './useRootActions';
 export { navigateToSearch, useRunSearch } from './useRunSearch';
+export { useTileProps } from './useTileProps';

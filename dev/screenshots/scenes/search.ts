@@ -115,7 +115,7 @@ export default [
       await preview.typeQuery('invoice');
       await preview.device.revokeAccess();
       await preview.device.leaveAndReturn();
-      await preview.waitForText('Re-grant');
+      await preview.waitForText('Stale');
     },
   },
   {

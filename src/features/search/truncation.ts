@@ -1,12 +1,34 @@
+/** In dp, at the text size `fine`. */
+export const AVERAGE_CHARACTER_WIDTH = 6.7;
+
 /** Shorter names fit any row, and are drawn in one piece. */
 const MIN_TRUNCATED_NAME_LENGTH = 16;
-/** An extension with up to four characters of the stem, after one that is not a space. */
-const NAME_ENDING = /[\w()-]([\w()-]{0,4}\.\w{1,8})$|(\.\w{1,8})$/;
+const EXTENSION = /\.\w{1,8}$/;
+/** Up to four characters before the extension, after one that is not a space. */
+const STEM_ENDING = /[\w()-]([\w()-]{0,4})$/;
+/** Hebrew, Arabic and their neighbors. Splitting such a stem would reorder its parts. */
+const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08ff\ufb1d-\ufefc]/;
+/** From here on, characters are about twice as wide as Latin ones. */
+const FIRST_WIDE_CODE_POINT = 0x2e80;
 
 /** The offset from which a name stays visible when its middle is cut. */
 export function getNameEndingOffset(name: string): number {
-  const match = name.length < MIN_TRUNCATED_NAME_LENGTH ? null : NAME_ENDING.exec(name);
-  return name.length - (match?.[1] ?? match?.[2] ?? '').length;
+  const extensionOffset = name.search(EXTENSION);
+  if (name.length < MIN_TRUNCATED_NAME_LENGTH || extensionOffset === -1) return name.length;
+  if (RIGHT_TO_LEFT_CHARACTER.test(name)) return extensionOffset;
+  return extensionOffset - (STEM_ENDING.exec(name.slice(0, extensionOffset))?.[1]?.length ?? 0);
+}
+
+/** The length of the longest start of `text` that is at most `maxWidth` Latin characters wide. */
+function getFittingLength(text: string, maxWidth: number): number {
+  let width = 0;
+  let length = 0;
+  for (const character of text) {
+    width += character.charCodeAt(0) < FIRST_WIDE_CODE_POINT ? 1 : 2;
+    if (width > maxWidth) break;
+    length += character.length;
+  }
+  return length;
 }
 
 /**
@@ -17,4 +39,14 @@ export function getPathEndingOffset(path: string, maxLength: number): number {
   if (path.length <= maxLength) return 0;
   const offset = path.indexOf('/', path.length - maxLength + 1);
   return offset === -1 ? Math.max(path.lastIndexOf('/'), 0) : offset;
+}
+
+/** Where a name breaks onto a second line: after the last separator that fits, if that is late. */
+export function getLineBreakOffset(name: string, maxWidth: number): number {
+  const fittingLength = getFittingLength(name, maxWidth);
+  if (fittingLength === name.length) return name.length;
+  const separatorEnd = name.slice(0, fittingLength).search(/[^ _-]*$/);
+  const offset = separatorEnd > fittingLength / 2 ? separatorEnd : fittingLength;
+  const extensionOffset = name.search(EXTENSION);
+  return extensionOffset > 0 ? Math.min(offset, extensionOffset) : offset;
 }

@@ -10,15 +10,17 @@ interface EntryNameProps {
   name: string;
   ranges: readonly NumberRange[];
   size: TextStyleName;
+  /** The part before this offset is left out. */
+  start?: number;
 }
 
 /** A name on one line, cut in the middle so that its extension stays visible. */
-export function EntryName({ name, ranges, size }: EntryNameProps) {
-  const endingOffset = getNameEndingOffset(name);
+export function EntryName({ name, ranges, size, start = 0 }: EntryNameProps) {
+  const endingOffset = Math.max(getNameEndingOffset(name), start);
   const textProps = { text: name, ranges, size, weight: 'medium' } as const;
   return (
     <View className="max-w-full shrink flex-row">
-      <HighlightedText {...textProps} end={endingOffset} className="shrink" />
+      <HighlightedText {...textProps} start={start} end={endingOffset} className="shrink" />
       {endingOffset < name.length && (
         <HighlightedText {...textProps} start={endingOffset} className="shrink-0" />
       )}

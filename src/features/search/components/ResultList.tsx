@@ -22,11 +22,13 @@ function useListLayout(isGrid: boolean, iconSize: number) {
   const { left, right } = useSafeAreaInsets();
   const width = useWindowDimensions().width - left - right;
   if (!isGrid) {
-    return { columnCount: 1, sideMargin: PAGE_MARGIN + Math.max(0, (width - READABLE_WIDTH) / 2) };
+    const sideMargin = PAGE_MARGIN + Math.max(0, (width - READABLE_WIDTH) / 2);
+    return { columnCount: 1, sideMargin, cellWidth: width - 2 * sideMargin };
   }
-  const cellWidth = Math.max(iconSize + CELL_GAP, MIN_CELL_WIDTH);
-  const columnCount = Math.max(1, Math.floor((width - 2 * PAGE_MARGIN) / cellWidth));
-  return { columnCount, sideMargin: PAGE_MARGIN };
+  const gridWidth = width - 2 * PAGE_MARGIN;
+  const minCellWidth = Math.max(iconSize + CELL_GAP, MIN_CELL_WIDTH);
+  const columnCount = Math.max(1, Math.floor(gridWidth / minCellWidth));
+  return { columnCount, sideMargin: PAGE_MARGIN, cellWidth: gridWidth / columnCount };
 }
 
 export function ResultList() {
@@ -39,7 +41,7 @@ export function ResultList() {
   const loadNextPage = useSearch((state) => state.loadNextPage);
   const isGrid = useSettings((settings) => settings.viewMode === 'grid');
   const iconSize = useSettings((settings) => settings.gridIconSize);
-  const { columnCount, sideMargin } = useListLayout(isGrid, iconSize);
+  const { columnCount, sideMargin, cellWidth } = useListLayout(isGrid, iconSize);
   const bottomOffset = useBottomOffset();
   const refreshProps = useSyncRefresh();
   const lastIndex = rows.length - 1;
@@ -51,11 +53,11 @@ export function ResultList() {
   const renderItem = useCallback(
     ({ item, index }: ListRenderItemInfo<number>) =>
       isGrid ? (
-        <ResultCell row={item} iconSize={iconSize} />
+        <ResultCell row={item} iconSize={iconSize} width={cellWidth} />
       ) : (
         <ResultRow row={item} isFirst={index === 0} isLast={index === lastIndex} />
       ),
-    [isGrid, iconSize, lastIndex],
+    [isGrid, iconSize, cellWidth, lastIndex],
   );
 
   return (

@@ -6,7 +6,7 @@ import { READABLE_WIDTH } from '@/theme';
 import { AppText, FileTile, StateBadge } from '@/ui';
 
 import { useResultItem } from '../hooks/useResultItem';
-import { getPathEndingOffset } from '../truncation';
+import { AVERAGE_CHARACTER_WIDTH, getPathEndingOffset } from '../truncation';
 import { EntryDragSource } from './EntryDragSource';
 import { EntryName } from './EntryName';
 import { HighlightedText } from './HighlightedText';
@@ -15,7 +15,6 @@ import { SelectionMark } from './SelectionMark';
 /** The margins, the tile and the gaps of a row. */
 const FIXED_WIDTH = 120;
 const DATE_LENGTH = 11;
-const AVERAGE_CHARACTER_WIDTH = 6.5;
 
 /** An estimate, to cut a path between its segments. The text's own ellipsis covers the error. */
 function useMaxPathLength(): number {
@@ -31,7 +30,7 @@ interface ResultRowProps {
 }
 
 export const ResultRow = memo(function ResultRow({ row, isFirst, isLast }: ResultRowProps) {
-  const { entry, highlights, isSelected, pressableProps, thumbnailUri } = useResultItem(row);
+  const { entry, highlights, isSelected, pressableProps, tileProps } = useResultItem(row);
   const pathOffset = getPathEndingOffset(entry.parentPath, useMaxPathLength());
   const cornerClassName = `${isFirst ? 'rounded-t-block' : ''} ${isLast ? 'rounded-b-block' : ''}`;
 
@@ -42,13 +41,13 @@ export const ResultRow = memo(function ResultRow({ row, isFirst, isLast }: Resul
         className={`min-h-14 flex-row items-center gap-3 px-3 py-2 active:bg-recessed ${isSelected ? 'bg-primaryTint' : 'bg-container'} ${cornerClassName}`}
       >
         <View>
-          <FileTile kind={entry.kind} thumbnailUri={thumbnailUri} modifiedAt={entry.modifiedAt} />
+          <FileTile {...tileProps} />
           {isSelected && <SelectionMark />}
         </View>
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center justify-between gap-3">
             <EntryName name={entry.name} ranges={highlights.name} size="compact" />
-            <AppText size="note" color="foregroundSecondary">
+            <AppText size="note" color="foregroundSecondary" className="shrink-0">
               {formatSize(entry.size)}
             </AppText>
           </View>
@@ -64,7 +63,7 @@ export const ResultRow = memo(function ResultRow({ row, isFirst, isLast }: Resul
               color="foregroundTertiary"
               className="flex-1"
             />
-            <AppText size="fine" color="foregroundTertiary">
+            <AppText size="fine" color="foregroundTertiary" className="shrink-0">
               {formatDate(entry.modifiedAt)}
             </AppText>
           </View>

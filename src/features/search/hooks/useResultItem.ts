@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { formatDate, formatSize } from '@/lib/format';
 import type { FileEntry } from '@/model/fileEntry';
 import { getHighlightRanges } from '@/query';
-import { useContainer, useIndexStatus, useSearch, useSelection } from '@/state';
+import { useContainer, useIndexStatus, useSearch, useSelection, useTileProps } from '@/state';
 
 import { recordRecentQuery } from '../recentQueries';
 
@@ -25,6 +25,7 @@ export function useResultItem(row: number) {
   const container = useContainer();
   const { index, overlays, selection, services } = container;
   const entry = useIndexStatus(useShallow(() => index.getEntry(row)));
+  const tileProps = useTileProps(entry);
   const tokens = useSearch((state) => state.results?.query.tokens);
   const isSelected = useSelection((state) => state.selectedRows.hasRow(row));
 
@@ -65,6 +66,6 @@ export function useResultItem(row: number) {
     isSelected,
     pressableProps,
     highlights: getHighlightRanges(entry, tokens ?? []),
-    thumbnailUri: entry.isStale ? null : services.thumbnails.getThumbnailUri(entry),
+    tileProps,
   };
 }
