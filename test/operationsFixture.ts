@@ -5,8 +5,15 @@ import path from 'node:path';
 import { CancellationSource } from '@/lib/cancellation';
 import { getBaseName, getParentPath, getRelativePath, joinPath } from '@/lib/path';
 import { getCanonicalPath } from '@/model/fileLocation';
-import { planRemoval, removeEntries, renameEntry, transferEntries } from '@/operations';
+import {
+  createOperationContext,
+  planRemoval,
+  removeEntries,
+  renameEntry,
+  transferEntries,
+} from '@/operations';
 
+import { FakeAppLifecycle } from './fakes/fakeSystem';
 import { InMemoryFileSource } from './fakes/inMemoryFileSource';
 import { NodeFileSource } from './fakes/nodeFileSource';
 
@@ -19,21 +26,19 @@ function createOperations(fileSource, sourcePath, destinationPath) {
   const control = { cancellation, onProgress: (progress) => progressEvents.push(progress) };
   let idCount = 0;
 
-  const context = {
-    fileSource,
-    createId: () => `id-${++idCount}`,
-    reporter: {
-      async reportRemoval(location) {
-        reports.push(`removed ${getRelativePath(sourcePath, getCanonicalPath(location))}`);
-      },
-      async reportAddition(parent, child) {
-        const childPath = joinPath(getCanonicalPath(parent), child.name);
-        const relativePath = getRelativePath(sourcePath, childPath);
-        if (relativePath !== null) reports.push(`added ${relativePath}`);
-        return relativePath !== null;
-      },
+  const appLifecycle = new FakeAppLifecycle();
+  const services = { fileSource, appLifecycle, createId: () => `id-${++idCount}` };
+  const context = createOperationContext(services, {
+    async reportRemoval(location) {
+      reports.push(`removed ${getRelativePath(sourcePath, getCanonicalPath(location))}`);
     },
-  };
+    async reportAddition(parent, child) {
+      const childPath = joinPath(getCanonicalPath(parent), child.name);
+      const relativePath = getRelativePath(sourcePath, childPath);
+      if (relativePath !== null) reports.push(`added ${relativePath}`);
+      return relativePath !== null;
+    },
+  });
 
   /** A trailing `/` marks a directory. An object is taken as the entry itself. */
   function getEntry(markedPath, overrides = {}) {
@@ -64,8 +69,7 @@ function createOperations(fileSource, sourcePath, destinationPath) {
 
   return {
     fileSource,
-    context,
-    control,
+    appLifecycle,
     root,
     sourcePath,
     destinationPath,

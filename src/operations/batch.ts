@@ -2,13 +2,10 @@ import type { CancellationToken } from '@/lib/cancellation';
 import { getBaseName } from '@/lib/path';
 import type { FileEntry } from '@/model/fileEntry';
 import type { FileLocation, RootDirectory } from '@/model/fileLocation';
-import type { FileSource } from '@/services';
 
+import type { OperationContext } from './context';
 import { diagnoseFailure, getFailureReason, throwIfCancelled } from './operationError';
 import type { BatchControl, BatchResult } from './types';
-
-/** Steps that fail without a native call resolve as microtasks, which would block rendering. */
-const MAX_UNINTERRUPTED_MS = 16;
 
 /** The handling of one selected entry. */
 export interface BatchItem {
@@ -26,15 +23,15 @@ export interface BatchItem {
 }
 
 interface BatchOptions extends BatchControl {
-  fileSource: FileSource;
   /** Checked, after the entry's own root, for the cause of a failure. */
   destinationRoot?: RootDirectory;
 }
 
 /** Handles `entries` one at a time. A failure does not stop the others; a cancellation does. */
 export async function runBatch(
+  { fileSource, timeSlicer }: OperationContext,
   entries: readonly FileEntry[],
-  { fileSource, destinationRoot, cancellation, onProgress }: BatchOptions,
+  { destinationRoot, cancellation, onProgress }: BatchOptions,
   handleItem: (item: BatchItem) => Promise<void>,
 ): Promise<BatchResult> {
   const totalCount = entries.length;
@@ -45,13 +42,6 @@ export async function runBatch(
     failures: [],
     isCancelled: false,
   };
-  let lastPauseTime = Date.now();
-
-  async function pauseIfDue(): Promise<void> {
-    if (Date.now() - lastPauseTime < MAX_UNINTERRUPTED_MS) return;
-    await new Promise((resolve) => setTimeout(resolve, 0));
-    lastPauseTime = Date.now();
-  }
 
   function createItem(entry: FileEntry, index: number): BatchItem {
     const roots = destinationRoot ? [entry.root, destinationRoot] : [entry.root];
@@ -70,7 +60,7 @@ export async function runBatch(
         const fraction = (index + startedStepCount++ / stepCount) / totalCount;
         const currentName = getBaseName(location.relativePath);
         onProgress?.({ finishedCount: index, totalCount, fraction, currentName });
-        await pauseIfDue();
+        await timeSlicer.pauseIfBusy();
         throwIfCancelled(cancellation);
         const failureCount = result.failures.length;
         try {

@@ -1,8 +1,9 @@
 import type { FileEntry } from '@/model/fileEntry';
 
 import { runBatch } from './batch';
+import type { OperationContext } from './context';
 import { prepareEntry, verifyEntry } from './liveEntry';
-import type { BatchControl, BatchResult, OperationContext } from './types';
+import type { BatchControl, BatchResult } from './types';
 
 /** Checks that each entry exists, before its location is handed to another app. */
 export function verifyEntries(
@@ -10,7 +11,7 @@ export function verifyEntries(
   entries: readonly FileEntry[],
   control: BatchControl,
 ): Promise<BatchResult> {
-  return runBatch(entries, { ...control, fileSource: context.fileSource }, async ({ entry }) => {
+  return runBatch(context, entries, control, async ({ entry }) => {
     await verifyEntry(context, entry);
   });
 }
@@ -21,11 +22,7 @@ export function prepareEntries(
   entries: readonly FileEntry[],
   control: BatchControl,
 ): Promise<BatchResult> {
-  return runBatch(
-    entries,
-    { ...control, fileSource: context.fileSource },
-    async ({ entry, cancellation }) => {
-      await prepareEntry(context, entry, cancellation);
-    },
-  );
+  return runBatch(context, entries, control, async ({ entry, cancellation }) => {
+    await prepareEntry(context, entry, cancellation);
+  });
 }

@@ -1,3 +1,4 @@
+export { createOperationContext, type OperationContext } from './context';
 export { createCsvFileName, createCsvReader } from './csv';
 export { MAX_NAME_BYTE_COUNT, splitName } from './fileName';
 export { prepareEntries, verifyEntries } from './handoff';

@@ -4,6 +4,7 @@ import type { FileEntry } from '@/model/fileEntry';
 import { getChildLocation, type FileLocation } from '@/model/fileLocation';
 import type { EntryStat, FileSource } from '@/services';
 
+import type { OperationContext } from './context';
 import { getByteCount, MAX_NAME_BYTE_COUNT } from './fileName';
 import {
   assertRootAvailable,
@@ -12,7 +13,6 @@ import {
   OperationError,
   throwIfCancelled,
 } from './operationError';
-import type { OperationContext } from './types';
 
 /** An entry as it is on the device now, which the index may not know yet. */
 export interface LiveEntry {

@@ -3,6 +3,7 @@ import { getChildLocation, type FileLocation } from '@/model/fileLocation';
 import type { FileSource, TrashOutcome } from '@/services';
 
 import { runBatch, type BatchItem } from './batch';
+import type { OperationContext } from './context';
 import {
   assertTreeUsable,
   countDescendants,
@@ -12,7 +13,7 @@ import {
 import { getParentLocation, verifyEntry } from './liveEntry';
 import { assertRootAvailable, getFailureReason, OperationError } from './operationError';
 import type { RemovalPlan, RemovalTarget } from './removalPlan';
-import type { BatchControl, BatchResult, OperationContext } from './types';
+import type { BatchControl, BatchResult } from './types';
 
 export interface RemovalResult extends BatchResult {
   /** The succeeded entries that are in the system trash. The others were deleted permanently. */
@@ -89,9 +90,9 @@ async function trashTargets(
   let isCancelled = false;
 
   // The system acts on all entries at once, so a cancellation must not keep any from the index.
-  const options = { fileSource, onProgress, cancellation: new CancellationSource() };
+  const options = { onProgress, cancellation: new CancellationSource() };
   const entries = targets.map(({ entry }) => entry);
-  const result = await runBatch(entries, options, async ({ entry, index }) => {
+  const result = await runBatch(context, entries, options, async ({ entry, index }) => {
     outcomes ??= fileSource.trashEntries(locations);
     const outcome = (await outcomes)[index];
     if (outcome === 'cancelled') {
@@ -119,8 +120,9 @@ export async function removeEntries(
 ): Promise<RemovalResult> {
   const trash = await trashTargets(context, plan.trashTargets, control);
   const deletion = await runBatch(
+    context,
     trash.isCancelled ? [] : plan.permanentTargets.map(({ entry }) => entry),
-    { ...control, fileSource: context.fileSource },
+    control,
     (item) => deleteTarget(context, plan.permanentTargets[item.index]!, item),
   );
   return {

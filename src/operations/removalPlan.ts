@@ -1,8 +1,8 @@
-import { runTask } from '@/lib/task';
 import type { FileEntry } from '@/model/fileEntry';
 import type { FileLocation } from '@/model/fileLocation';
 
 import { runBatch } from './batch';
+import type { OperationContext } from './context';
 import {
   measureTree,
   readDirectoryTree,
@@ -11,7 +11,7 @@ import {
 } from './directoryTree';
 import { verifyEntry } from './liveEntry';
 import { omitNestedEntries } from './selection';
-import type { BatchControl, EntryFailure, OperationContext } from './types';
+import type { BatchControl, EntryFailure } from './types';
 
 const LOCATIONS_PER_CALL = 500;
 
@@ -37,11 +37,12 @@ export async function planRemoval(
   entries: readonly FileEntry[],
   control: BatchControl,
 ): Promise<RemovalPlan | null> {
-  const { fileSource } = context;
+  const { fileSource, timeSlicer } = context;
   const targets: RemovalTarget[] = [];
   const { failures } = await runBatch(
-    await runTask(omitNestedEntries(entries)),
-    { ...control, fileSource },
+    context,
+    await timeSlicer.runTask(omitNestedEntries(entries)),
+    control,
     async ({ entry, cancellation }) => {
       const { location } = await verifyEntry(context, entry);
       const tree = entry.isDirectory

@@ -3,6 +3,7 @@ import type { FileEntry } from '@/model/fileEntry';
 import { getChildLocation } from '@/model/fileLocation';
 import type { EntryStat } from '@/services';
 
+import type { OperationContext } from './context';
 import { createNumberedName, findNameProblem, getConflictKey, type NameProblem } from './fileName';
 import { getParentLocation, prepareEntry } from './liveEntry';
 import {
@@ -12,7 +13,6 @@ import {
   type FailureReason,
 } from './operationError';
 import { readTargetDirectory } from './targetDirectory';
-import type { OperationContext } from './types';
 
 export type RenameOutcome =
   /** `name` is the one that the device really gave. */
@@ -30,7 +30,7 @@ async function applyName(
   const { fileSource, reporter } = context;
   const original = (await prepareEntry(context, entry, cancellation)).stat;
   const parent = getParentLocation(entry);
-  const siblings = await readTargetDirectory(fileSource, parent, original.name);
+  const siblings = await readTargetDirectory(context, parent, original.name);
   if (siblings.hasName(name)) return { type: 'refused', problem: 'alreadyExists' };
   throwIfCancelled(cancellation);
   let current = original;

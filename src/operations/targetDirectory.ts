@@ -1,8 +1,9 @@
-import { runTask, type Task } from '@/lib/task';
+import type { Task } from '@/lib/task';
 import type { FileLocation } from '@/model/fileLocation';
 import { parsePlaceholderName } from '@/model/placeholder';
-import type { EntryStat, FileSource, NewEntryTarget } from '@/services';
+import type { EntryStat, NewEntryTarget } from '@/services';
 
+import type { OperationContext } from './context';
 import { createNumberedName, getConflictKey } from './fileName';
 import { getFailureReason, OperationError } from './operationError';
 
@@ -67,7 +68,7 @@ export class TargetDirectory {
 
 /** Lists `location` once. The child named exactly `ignoredName` does not count as a conflict. */
 export async function readTargetDirectory(
-  fileSource: FileSource,
+  { fileSource, timeSlicer }: OperationContext,
   location: FileLocation,
   ignoredName?: string,
 ): Promise<TargetDirectory> {
@@ -79,6 +80,7 @@ export async function readTargetDirectory(
     );
   }
   const directory = new TargetDirectory(location);
-  await runTask(directory.addNames(listing.children.filter(({ name }) => name !== ignoredName)));
+  const children = listing.children.filter(({ name }) => name !== ignoredName);
+  await timeSlicer.runTask(directory.addNames(children));
   return directory;
 }

@@ -206,3 +206,12 @@ test('progress advances through the files of a directory', async () => {
     ['c', 0.5],
   ]);
 });
+
+test('a slow copy finishes in the background, where no timer fires', async () => {
+  jest.useFakeTimers({ doNotFake: ['nextTick'] });
+  const fixture = createMemoryFixture({ a: 'a', b: 'b' });
+  fixture.appLifecycle.setForeground(false);
+  fixture.faults.interceptCalls(() => jest.setSystemTime(Date.now() + 1000));
+  const result = await fixture.transfer('copy', ['a', 'b']).finally(jest.useRealTimers);
+  expect(result.succeededCount).toBe(2);
+});

@@ -1,10 +1,10 @@
 import { getRelativePath } from '@/lib/path';
-import { runTask } from '@/lib/task';
 import type { FileEntry } from '@/model/fileEntry';
 import { getCanonicalPath, getChildLocation, type FileLocation } from '@/model/fileLocation';
 import type { EntryStat } from '@/services';
 
 import { runBatch } from './batch';
+import type { OperationContext } from './context';
 import { countDescendants, readDirectoryTree } from './directoryTree';
 import { getParentLocation, prepareEntry } from './liveEntry';
 import { OperationError } from './operationError';
@@ -17,7 +17,7 @@ import {
   type ItemTransfer,
   type TransferMode,
 } from './treeTransfer';
-import type { BatchControl, BatchResult, OperationContext } from './types';
+import type { BatchControl, BatchResult } from './types';
 import { createVerifiedCopy, removeCopiedSource } from './verifiedCopy';
 
 export interface TransferRequest {
@@ -84,7 +84,7 @@ export async function transferEntries(
   { mode, entries, destination }: TransferRequest,
   control: BatchControl,
 ): Promise<TransferResult> {
-  const { fileSource, reporter } = context;
+  const { reporter, timeSlicer } = context;
   const destinationPath = getCanonicalPath(destination);
   let targetDirectory: Promise<TargetDirectory> | undefined;
   let unchangedCount = 0;
@@ -95,8 +95,9 @@ export async function transferEntries(
   }
 
   const result = await runBatch(
-    await runTask(omitNestedEntries(entries)),
-    { ...control, fileSource, destinationRoot: destination.root },
+    context,
+    await timeSlicer.runTask(omitNestedEntries(entries)),
+    { ...control, destinationRoot: destination.root },
     async (item) => {
       const { entry } = item;
       if (getRelativePath(getCanonicalPath(entry), destinationPath) !== null) {
@@ -107,7 +108,7 @@ export async function transferEntries(
         unchangedCount++;
         return;
       }
-      targetDirectory ??= readTargetDirectory(fileSource, destination);
+      targetDirectory ??= readTargetDirectory(context, destination);
       await transferEntry({ context, mode, item }, await targetDirectory, reportCreated);
     },
   );

@@ -5,6 +5,7 @@ import { parsePlaceholderName } from '@/model/placeholder';
 import type { EntryStat, FileSource } from '@/services';
 
 import type { BatchItem } from './batch';
+import type { OperationContext } from './context';
 import {
   assertTreeUsable,
   flattenTree,
@@ -13,7 +14,6 @@ import {
 } from './directoryTree';
 import { downloadIfPlaceholder, findLiveEntry, type LiveEntry } from './liveEntry';
 import { TargetDirectory } from './targetDirectory';
-import type { OperationContext } from './types';
 import { createVerifiedCopy, removeCopiedSource } from './verifiedCopy';
 
 export type TransferMode = 'copy' | 'move';

@@ -1,14 +1,6 @@
-import type { FileChangeReporter } from '@/indexing/types';
 import type { CancellationToken } from '@/lib/cancellation';
-import type { FileSource } from '@/services';
 
 import type { FailureReason } from './operationError';
-
-export interface OperationContext {
-  fileSource: FileSource;
-  reporter: FileChangeReporter;
-  createId: () => string;
-}
 
 export interface BatchProgress {
   /** The selected entries that are finished, with or without success. */

@@ -3,10 +3,10 @@ import { getChildLocation, type FileLocation } from '@/model/fileLocation';
 import { TEMPORARY_NAME_PREFIX } from '@/model/temporaryName';
 import type { EntryStat, FileSource } from '@/services';
 
+import type { OperationContext } from './context';
 import { findLiveEntry, type LiveEntry } from './liveEntry';
 import { getFailureReason, OperationError } from './operationError';
 import type { TargetDirectory } from './targetDirectory';
-import type { OperationContext } from './types';
 
 async function assertSourceUnchanged(fileSource: FileSource, source: LiveEntry): Promise<void> {
   const { stat } = await findLiveEntry(fileSource, source.location);

@@ -1,6 +1,7 @@
 import { useMemo, useRef } from 'react';
 import { useStore } from 'zustand';
 
+import { createOperationContext } from '@/operations';
 import { useContainer } from '@/state';
 import { showToast } from '@/ui';
 
@@ -14,8 +15,7 @@ export type RunFlow = (flow: (context: FlowContext) => Promise<void>, errorMessa
 export function useFlowRunner() {
   const container = useContainer();
   const context = useMemo<FlowContext>(() => {
-    const { fileSource, createId } = container.services;
-    const operations = { fileSource, createId, reporter: container.indexManager };
+    const operations = createOperationContext(container.services, container.indexManager);
     return { container, operations, dialogs: new DialogController() };
   }, [container]);
   const dialog = useStore(context.dialogs.store, (state) => state.dialog);
