@@ -5,7 +5,8 @@ import type { DirectoryListing, EntryStat } from '@/services';
 
 import type { IndexRules } from './indexRules';
 
-const ENTRIES_PER_YIELD = 1000;
+/** A few milliseconds of work on Hermes. */
+export const ENTRIES_PER_YIELD = 1000;
 
 /** Additions are told from updates because only they count against the entry limit. */
 export interface DirectoryDiff {

@@ -5,10 +5,8 @@ import type { VolumeRecord } from '@/storage';
 
 import { getIndexRules, type IndexingContext } from './context';
 import { splitIntoChunks } from './diffChunks';
-import { createDirectoryDiff, type DirectoryDiff } from './directoryDiff';
+import { createDirectoryDiff, ENTRIES_PER_YIELD, type DirectoryDiff } from './directoryDiff';
 import type { IndexRules } from './indexRules';
-
-const ENTRIES_PER_YIELD = 1000;
 
 export function createRemovalDiff(path: string): DirectoryDiff {
   return createDirectoryDiff(getParentPath(path), { removedNames: [getBaseName(path)] });

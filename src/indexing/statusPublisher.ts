@@ -62,7 +62,7 @@ export class StatusPublisher {
   }
 
   publishStatus(): void {
-    clearTimeout(this.throttleTimer);
+    if (this.throttleTimer !== undefined) clearTimeout(this.throttleTimer);
     this.throttleTimer = undefined;
     this.lastPublishedAt = Date.now();
     const status = this.createStatus();

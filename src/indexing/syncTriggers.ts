@@ -17,7 +17,7 @@ export function subscribeToSyncTriggers(
   let timer: ReturnType<typeof setInterval> | undefined;
 
   function setTimerRunning(isRunning: boolean): void {
-    clearInterval(timer);
+    if (timer !== undefined) clearInterval(timer);
     timer = isRunning ? setInterval(onInterval, SYNC_INTERVAL_MS) : undefined;
   }
 

@@ -10,14 +10,13 @@ import type { StoredDirectory, VolumeRecord } from '@/storage';
 import { getIndexRules, type IndexingContext } from './context';
 import { checkVolumeAccess, listIncludedDirectories } from './deviceReads';
 import { splitIntoChunks } from './diffChunks';
-import { diffDirectory, type DirectoryDiff } from './directoryDiff';
+import { diffDirectory, ENTRIES_PER_YIELD, type DirectoryDiff } from './directoryDiff';
 import { DirectoryQueue, type DirectoryPriority } from './directoryQueue';
 import type { IndexRules } from './indexRules';
 import type { ReportedPaths } from './reportedPaths';
 
 /** Spreads the cost of a native call and a transaction, while changes still show early. */
 const BATCH_DIRECTORY_COUNT = 32;
-const ENTRIES_PER_YIELD = 1000;
 
 interface TraversalOptions {
   volume: VolumeRecord;

@@ -46,9 +46,9 @@ describe('migrations', () => {
     expect(await readValues(connect(provider, [CREATE_TABLE], true))).toEqual([1]);
   });
 
-  test('a file that is not a database is replaced', async () => {
+  test.each(['header', 'pages'])('a file with bad %s is replaced', async (part) => {
     const provider = await createDatabase([CREATE_TABLE, INSERT_SECOND]);
-    provider.damageDatabase('user.db', 'header');
+    provider.damageDatabase('user.db', part);
     expect(await readValues(connect(provider, [CREATE_TABLE]))).toEqual([1]);
   });
 });

@@ -5,6 +5,13 @@ import type { DatabaseSchema } from './schemas';
 
 class NewerSchemaError extends Error {}
 
+async function checkIntegrity(database: Database): Promise<void> {
+  const [row] = await database.selectRows<{ quick_check: string }>('PRAGMA quick_check(1)');
+  if (row && row.quick_check !== 'ok') {
+    throw new Error(`database disk image is malformed: ${row.quick_check}`);
+  }
+}
+
 async function migrateDatabase(database: Database, schema: DatabaseSchema): Promise<void> {
   const [row] = await database.selectRows<{ user_version: number }>('PRAGMA user_version');
   const storedVersion = row?.user_version ?? 0;
@@ -14,6 +21,8 @@ async function migrateDatabase(database: Database, schema: DatabaseSchema): Prom
       `${schema.name} has schema version ${storedVersion}; this build supports up to ${supportedVersion}`,
     );
   }
+  // Damage in a rebuildable database is dealt with where it is met; checking it takes too long.
+  if (!schema.isRebuildable) await checkIntegrity(database);
   await database.executeScript(schema.pragmas);
   for (let version = storedVersion; version < supportedVersion; version++) {
     await database.executeScript(

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 export const DRIVE_UUID = 'DRIVE';
 const DRIVE_PATH = `/storage/${DRIVE_UUID}`;
