@@ -2,6 +2,16 @@ import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import type { DatabaseProvider, KeyValueStorage } from '@/services';
 
+/**
+ * Each page read or written is a call into the browser, so these keep such calls few. Without
+ * shared memory, SQLite allows the write-ahead log only under an exclusive lock.
+ */
+const BROWSER_PRAGMAS = `
+  PRAGMA locking_mode = EXCLUSIVE;
+  PRAGMA page_size = 65536;
+  PRAGMA cache_size = -65536;
+  PRAGMA temp_store = MEMORY;`;
+
 export const browserKeyValueStorage: KeyValueStorage = {
   getString: (key) => localStorage.getItem(`app:${key}`) ?? undefined,
   setString: (key, value) => localStorage.setItem(`app:${key}`, value),
@@ -15,6 +25,7 @@ export async function createBrowserDatabaseProvider(): Promise<DatabaseProvider>
   return {
     async openDatabase(name) {
       const database = await openDatabaseAsync(name);
+      await database.execAsync(BROWSER_PRAGMAS);
       return {
         executeScript: (sql) => database.execAsync(sql),
         async runStatement(sql, parameters = []) {

@@ -6,6 +6,7 @@ import { createFakeServices, type FakeServices } from '@test/fakes/fakeServices'
 import { FaultInjectingDatabaseProvider } from '@test/fakes/faultInjectingDatabaseProvider';
 
 import type { LaunchOptions } from '../launchOptions';
+import { isInsideFrame } from '../shell/frame';
 import { DatePickerDialog } from '../system/DatePickerDialog';
 import { showDirectoryPicker } from '../system/DirectoryPickerScreen';
 import { createDragSource } from '../system/createDragSource';
@@ -78,7 +79,11 @@ export async function createPreviewDevice(options: LaunchOptions): Promise<Previ
   store.setState({ createdAt, platform });
   await storage.loadVolumes();
 
-  const capabilities = { hasDragSource: window.innerWidth >= MIN_TABLET_WIDTH };
+  // The frame takes its stored size only once the control panel is mounted.
+  const isTablet = isInsideFrame()
+    ? store.getState().formFactor === 'tablet'
+    : window.innerWidth >= MIN_TABLET_WIDTH;
+  const capabilities = { hasDragSource: isTablet };
   const fakes = createFakeServices({ platform, capabilities, now, fileSource });
   fakes.directoryPicker.choosePath = (initialRoot) =>
     showDirectoryPicker({ storage, platform, initialPath: initialRoot?.canonicalPath });

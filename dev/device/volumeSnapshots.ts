@@ -1,11 +1,25 @@
 import { joinPath } from '@/lib/path';
 import type { InMemoryDisk } from '@test/fakes/inMemoryDisk';
+import type { FileOptions, MemoryNode } from '@test/fakes/memoryNode';
 
 const CACHE_NAME = 'preview-volumes';
 const SAVE_DELAY_MS = 300;
 
-/** A directory has no `size`. */
-type SnapshotEntry = [relativePath: string, modifiedAt: number, size?: number | null];
+/** A directory has no `size`, and only a placeholder has `remoteFile`. */
+type SnapshotEntry = [
+  relativePath: string,
+  modifiedAt: number,
+  size?: number | null,
+  remoteFile?: FileOptions,
+];
+
+function createSnapshotEntry(relativePath: string, node: MemoryNode): SnapshotEntry {
+  if (node.type === 'directory') return [relativePath, node.modifiedAt];
+  const { modifiedAt, size, remoteFile } = node;
+  return remoteFile
+    ? [relativePath, modifiedAt, size, remoteFile]
+    : [relativePath, modifiedAt, size];
+}
 
 /** Keeps changed volumes in the browser's cache storage, which has room for 200,000 entries. */
 export class VolumeSnapshots {
@@ -24,10 +38,10 @@ export class VolumeSnapshots {
     if (!response) return false;
     const entries: SnapshotEntry[] = await response.json();
     // Children come first, because adding one changes its directory's modification time.
-    for (const [relativePath, modifiedAt, size] of entries.reverse()) {
+    for (const [relativePath, modifiedAt, size, remoteFile] of entries.reverse()) {
       const path = joinPath(volumePath, relativePath);
       if (size === undefined) this.disk.addDirectory(path).modifiedAt = modifiedAt;
-      else this.disk.writeFile(path, { size, modifiedAt });
+      else this.disk.writeFile(path, { size, modifiedAt, remoteFile });
     }
     return true;
   }
@@ -44,9 +58,7 @@ export class VolumeSnapshots {
       this.changedVolumePaths.delete(volumePath);
       const entries: SnapshotEntry[] = [];
       this.disk.visitDescendants(volumePath, (path, node) => {
-        entries.push(
-          node.type === 'directory' ? [path, node.modifiedAt] : [path, node.modifiedAt, node.size],
-        );
+        entries.push(createSnapshotEntry(path, node));
       });
       await cache.put(volumePath, Response.json(entries));
     }

@@ -1,12 +1,14 @@
 import type { IndexedEntry } from '@/model/fileEntry';
 
-import { PHOTO_DRAWINGS } from './photoDrawings';
+import { drawMountains, drawSea, PHOTO_DRAWINGS } from './photoDrawings';
 import { SeededRandom } from './random';
 import { drawScannedPage, SCREEN_DRAWINGS } from './screenDrawings';
 
 function getDrawings(name: string): readonly ((random: SeededRandom) => string)[] {
   if (/^screen/i.test(name)) return SCREEN_DRAWINGS;
-  return /scan/i.test(name) ? [drawScannedPage] : PHOTO_DRAWINGS;
+  if (/scan|plan/i.test(name)) return [drawScannedPage];
+  if (/beach|غروب/i.test(name)) return [drawSea];
+  return /dolomites|富士山/i.test(name) ? [drawMountains] : PHOTO_DRAWINGS;
 }
 
 /** Returns an SVG data URI. It is seeded by the size, so a moved file keeps its picture. */

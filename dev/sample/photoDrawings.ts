@@ -27,7 +27,7 @@ function drawSky(random: SeededRandom, sunY: number): string {
   );
 }
 
-function drawMountains(random: SeededRandom): string {
+export function drawMountains(random: SeededRandom): string {
   const hue = random.getInteger(170, 260);
   const ridges = drawRepeated(4, (layer) => {
     const peaks = drawRepeated(
@@ -39,7 +39,7 @@ function drawMountains(random: SeededRandom): string {
   return drawSky(random, random.getInteger(16, 30)) + ridges;
 }
 
-function drawSea(random: SeededRandom): string {
+export function drawSea(random: SeededRandom): string {
   const horizon = random.getInteger(48, 62);
   const hue = random.getInteger(180, 215);
   const boatX = random.getInteger(15, 75);

@@ -16,9 +16,11 @@ const SWITCHES = [
   ['hasShellApp', 'Shell app installed'],
 ] as const;
 
-/** Drops the URL parameters, which would override the stored platform. */
+/** Drops the `os` parameter, which would override the stored platform. */
 function reloadApp(): void {
-  window.location.replace('/');
+  const parameters = new URLSearchParams(window.parent.location.search);
+  parameters.delete('os');
+  window.location.replace(`/?${parameters}`);
 }
 
 /** With no stored state, the next launch deletes the databases and the changed volumes. */

@@ -100,8 +100,8 @@ export class InMemoryDisk {
   /** Adds the iCloud placeholder of the file that `path` names once it is downloaded. */
   addPlaceholder(path: string, remoteFile: FileOptions = {}): void {
     const name = getPlaceholderName(getBaseName(path));
-    const options = { size: PLACEHOLDER_SIZE, modifiedAt: remoteFile.modifiedAt };
-    this.putNode(path, { ...createFileNode(name, options, this.getTime()), remoteFile });
+    const options = { size: PLACEHOLDER_SIZE, modifiedAt: remoteFile.modifiedAt, remoteFile };
+    this.writeFile(joinPath(getParentPath(path), name), options);
   }
 
   /** Removes the entry with its descendants. */

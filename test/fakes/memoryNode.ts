@@ -8,6 +8,8 @@ export interface FileOptions {
   /** Defaults to the clock's time. */
   modifiedAt?: number;
   contents?: string;
+  /** For an iCloud placeholder, the file that a download puts in its place. */
+  remoteFile?: FileOptions;
 }
 
 interface NodeIdentity {
@@ -21,7 +23,6 @@ export interface FileNode extends NodeIdentity {
   size: number | null;
   /** For a symbolic link, its target. */
   contents: string;
-  /** For an iCloud placeholder, the file that a download puts in its place. */
   remoteFile?: FileOptions;
 }
 
@@ -37,7 +38,8 @@ export type MemoryNode = FileNode | DirectoryNode;
 export function createFileNode(name: string, options: FileOptions, now: number): FileNode {
   const contents = options.contents ?? '';
   const size = options.size === undefined ? countUtf8Bytes(contents) : options.size;
-  return { type: 'file', name, size, modifiedAt: options.modifiedAt ?? now, contents };
+  const { modifiedAt = now, remoteFile } = options;
+  return { type: 'file', name, size, modifiedAt, contents, remoteFile };
 }
 
 export function createDirectoryNode(
