@@ -47,7 +47,7 @@ describe('migrations', () => {
   });
 
   test.each(['header', 'pages'])('a file with bad %s is replaced', async (part) => {
-    const provider = await createDatabase([CREATE_TABLE, INSERT_SECOND]);
+    const provider = await createDatabase([CREATE_TABLE + INSERT_SECOND]);
     provider.damageDatabase('user.db', part);
     expect(await readValues(connect(provider, [CREATE_TABLE]))).toEqual([1]);
   });

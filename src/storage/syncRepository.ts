@@ -4,7 +4,7 @@ import type { Volume } from '@/model/volume';
 import type { Connection } from './connection';
 import { decodeSqlText, encodeSqlText } from './sqlText';
 
-export type SyncRecord = Pick<Volume, 'id' | 'lastSyncAt' | 'skippedDirectoryCount'>;
+type SyncRecord = Pick<Volume, 'id' | 'lastSyncAt' | 'skippedDirectoryCount'>;
 
 export type StoredDirectory = Omit<FileLocation, 'root'>;
 
