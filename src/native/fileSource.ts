@@ -18,6 +18,8 @@ export interface PlatformFileSource extends Pick<
 /** The failures that a revoked or unmounted root also produces. */
 const AMBIGUOUS_ERROR_CODES: FileSourceErrorCode[] = ['notFound', 'accessDenied', 'ioError'];
 
+const NON_SEGMENT_PATTERN = /^\.{0,2}$|[/\0]/;
+
 let nextCopyId = 0;
 
 export function createFileSource(
@@ -56,8 +58,11 @@ export function createFileSource(
     }
   }
 
-  /** A document provider may overwrite or number an existing name instead of refusing it. */
   async function assertNameIsFree({ parent, name }: NewEntryTarget): Promise<void> {
+    if (NON_SEGMENT_PATTERN.test(name)) {
+      throw new FileSourceError('invalidName', 'name is not a single path segment');
+    }
+    // A document provider may overwrite or number an existing name instead of refusing it.
     if ((await locator.findEntry(getChildLocation(parent, { name }))) !== null) {
       throw new FileSourceError('alreadyExists', 'The parent directory already holds name');
     }

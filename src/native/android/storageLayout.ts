@@ -69,7 +69,8 @@ function getDocumentId({ root, relativePath, documentId }: FileLocation): string
   const { treeId } = parseTreeUri(root.uri);
   if (relativePath === '') return treeId;
   if (!hasDerivedDocumentIds(root)) return documentId;
-  return treeId.endsWith(':') ? treeId + relativePath : joinPath(treeId, relativePath);
+  const isVolumeRoot = treeId.indexOf(':') === treeId.length - 1;
+  return isVolumeRoot ? treeId + relativePath : joinPath(treeId, relativePath);
 }
 
 /** Null where the address needs a `documentId` that `location` lacks. */
