@@ -69,7 +69,6 @@ function WelcomeContent() {
             <ActionButton
               label="Search the whole phone"
               appearance="recessed"
-              height={56}
               onPress={() => setIsAccessSheetOpen(true)}
             />
           )}

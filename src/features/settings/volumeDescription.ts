@@ -43,5 +43,5 @@ export function describeSkippedDirectories({
   skippedDirectoryCount,
 }: Volume): string | null {
   if (state !== 'ready' || skippedDirectoryCount === 0) return null;
-  return `${formatCount(skippedDirectoryCount, 'folder')} couldn’t be read`;
+  return formatCount(skippedDirectoryCount, 'unreadable folder');
 }

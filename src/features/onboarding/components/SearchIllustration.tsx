@@ -51,10 +51,12 @@ const MIN_ROW_COUNT = 2;
 const ROW_HEIGHT = 56;
 const ROW_GAP = 6;
 /** The field and the margins around the drawing. */
-const FIXED_HEIGHT = 52 + 8 + 32;
+const FIXED_HEIGHT = 52 + 8 + 28;
 /** Each row is this much narrower on either side, and fainter, than the one above it. */
 const ROW_INSET_STEP = 6;
 const ROW_OPACITY_STEP = 0.15;
+/** Shows that this is a picture, and not a field to type in. */
+const TILT = '-4deg';
 
 function getIllustrationHeight(rowCount: number): number {
   return FIXED_HEIGHT + rowCount * (ROW_HEIGHT + ROW_GAP);
@@ -75,9 +77,12 @@ export function SearchIllustration() {
       style={{ minHeight: getIllustrationHeight(MIN_ROW_COUNT) }}
       onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}
     >
-      <View className="absolute inset-0 justify-center" style={{ gap: ROW_GAP }}>
+      <View
+        className="absolute inset-x-2 inset-y-0 justify-center pb-3"
+        style={{ gap: ROW_GAP, transform: [{ rotate: TILT }] }}
+      >
         <View
-          className="mb-2 h-[52px] flex-row items-center rounded-full border-2 border-primary bg-container px-4"
+          className="mb-2 h-[52px] flex-row items-center rounded-full border-2 border-primary bg-page px-4"
           style={{ boxShadow: `0px 24px 96px 24px ${palette.primaryTint}` }}
         >
           <AppIcon name="search" size={20} color="primary" />
@@ -99,7 +104,7 @@ function IllustratedRow({ result, depth }: { result: IllustratedResult; depth: n
   const [textBefore, matchedText, textAfter] = result.nameParts;
   return (
     <View
-      className="flex-row items-center gap-3 rounded-block bg-container pe-4 ps-2"
+      className="flex-row items-center gap-3 rounded-block bg-neutralTint pe-4 ps-2"
       style={{
         height: ROW_HEIGHT,
         marginHorizontal: (depth + 1) * ROW_INSET_STEP,

@@ -61,7 +61,7 @@ export function NameForm({ title, queryText, initialName, saveName, onClose }: N
           {queryText}
         </AppText>
       </View>
-      <View className="-mb-4">
+      <View className="-mb-2">
         <SheetTextField
           label="Name"
           value={text}

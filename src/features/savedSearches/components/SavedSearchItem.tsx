@@ -33,6 +33,17 @@ export function SavedSearchItem({
   const runSearch = useRunSearch();
   const { deleteSavedSearch, moveSavedSearch } = useSavedSearchActions();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwipedRef = useRef(false);
+
+  function handleSwipeStart(): void {
+    isSwipedRef.current = true;
+    onSwipeStart(swipeableRef.current);
+  }
+
+  function handlePress(): void {
+    // The release that ends or undoes a swipe is not a request to search.
+    if (!isSwipedRef.current) runSearch(query, sortOrder);
+  }
 
   function handleRename(): void {
     swipeableRef.current?.close();
@@ -51,7 +62,8 @@ export function SavedSearchItem({
       <ReanimatedSwipeable
         ref={swipeableRef}
         overshootRight={false}
-        onSwipeableOpenStartDrag={() => onSwipeStart(swipeableRef.current)}
+        onSwipeableOpenStartDrag={handleSwipeStart}
+        onSwipeableClose={() => (isSwipedRef.current = false)}
         renderRightActions={() => (
           <View aria-hidden className="flex-row">
             <SwipeAction label="Rename" icon="pencil" onPress={handleRename} />
@@ -73,15 +85,21 @@ export function SavedSearchItem({
             onAccessibilityAction={(event) =>
               handleAccessibilityAction(event.nativeEvent.actionName)
             }
-            onPress={() => runSearch(query, sortOrder)}
+            onPress={handlePress}
             className="flex-1 flex-row items-center gap-3 py-3 ps-3 active:opacity-60"
           >
             <TintedIcon diameter={40} {...getQueryAppearance(parseQueryText(query, createdAt))} />
             <View className="flex-1 gap-0.5">
-              <AppText weight="medium" numberOfLines={2}>
+              <AppText weight="medium" numberOfLines={2} className="text-left">
                 {name}
               </AppText>
-              <AppText isMonospace size="note" color="foregroundSecondary" numberOfLines={1}>
+              <AppText
+                isMonospace
+                size="note"
+                color="foregroundSecondary"
+                numberOfLines={1}
+                className="text-left"
+              >
                 {query}
               </AppText>
             </View>

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Volume } from '@/model/volume';
 import { useContainer, useRootActions } from '@/state';
@@ -12,45 +12,59 @@ import {
   VOLUME_ICONS,
 } from '../volumeDescription';
 
+/** From this font scale on, the action would leave the name too little width beside it. */
+const STACKING_FONT_SCALE = 1.3;
+
 interface VolumeRowProps {
   volumeId: string;
   onRemove: (volume: Volume) => void;
 }
 
 export function VolumeRow({ volumeId, onRemove }: VolumeRowProps) {
-  const { clock } = useContainer().services;
   const volume = useVolume(volumeId);
+  const isStacked = useWindowDimensions().fontScale >= STACKING_FONT_SCALE;
   if (!volume) return null;
 
-  const badge = getVolumeBadge(volume);
-  const skippedDirectories = describeSkippedDirectories(volume);
   const removalVerb = volume.origin === 'external' ? 'Forget' : 'Remove';
-
   return (
     <View className="flex-row items-center pe-1 ps-4">
       <AppIcon name={VOLUME_ICONS[volume.origin]} />
-      <View accessible className="ms-3 flex-1 gap-0.5 py-3 pe-2">
-        <View className="flex-row flex-wrap items-center gap-x-2">
-          <AppText weight="medium" numberOfLines={2} className="shrink">
-            {volume.displayName}
-          </AppText>
-          {badge && <StateBadge {...badge} />}
-        </View>
-        <AppText size="note" color="foregroundSecondary">
-          {describeVolumeContents(volume, clock.getTime())}
-        </AppText>
-        {skippedDirectories !== null && (
-          <AppText size="note" color="caution">
-            {skippedDirectories}
-          </AppText>
-        )}
+      <View
+        className={`ms-3 flex-1 py-3 ${isStacked ? 'items-start gap-1' : 'flex-row items-center justify-between gap-2'}`}
+      >
+        <VolumeSummary volume={volume} />
+        <VolumeAction volume={volume} />
       </View>
-      <VolumeAction volume={volume} />
       <IconButton
         icon="remove-circle-outline"
         label={`${removalVerb} ${volume.displayName}`}
         onPress={() => onRemove(volume)}
       />
+    </View>
+  );
+}
+
+function VolumeSummary({ volume }: { volume: Volume }) {
+  const { clock } = useContainer().services;
+  const badge = getVolumeBadge(volume);
+  const skippedDirectories = describeSkippedDirectories(volume);
+
+  return (
+    <View accessible className="shrink gap-0.5">
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <AppText weight="medium" numberOfLines={2} className="shrink">
+          {volume.displayName}
+        </AppText>
+        {badge && <StateBadge {...badge} />}
+      </View>
+      <AppText size="note" color="foregroundSecondary">
+        {describeVolumeContents(volume, clock.getTime())}
+      </AppText>
+      {skippedDirectories !== null && (
+        <AppText size="note" color="caution">
+          {skippedDirectories}
+        </AppText>
+      )}
     </View>
   );
 }

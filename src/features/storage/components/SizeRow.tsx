@@ -32,6 +32,8 @@ export function SizeRow({
   ...tileProps
 }: SizeRowProps) {
   const runSearchBySize = useRunSearchBySize();
+  const { kind } = tileProps;
+  const barColor = kind === 'directory' ? 'primary' : KIND_APPEARANCES[kind].color;
 
   return (
     <Pressable
@@ -49,7 +51,7 @@ export function SizeRow({
             weight="medium"
             numberOfLines={1}
             ellipsizeMode="middle"
-            className="flex-1"
+            className="flex-1 text-left"
           >
             {name}
           </AppText>
@@ -63,7 +65,7 @@ export function SizeRow({
             color="foregroundSecondary"
             numberOfLines={1}
             ellipsizeMode="head"
-            className="flex-1"
+            className="flex-1 text-left"
           >
             {parentPath}
           </AppText>
@@ -73,10 +75,7 @@ export function SizeRow({
             </AppText>
           )}
         </View>
-        <ProportionBar
-          fraction={size / largestSize}
-          color={KIND_APPEARANCES[tileProps.kind].color}
-        />
+        <ProportionBar fraction={size / largestSize} color={barColor} />
       </View>
     </Pressable>
   );
