@@ -141,6 +141,16 @@ export class Bitset {
     return true;
   }
 
+  isSubsetOf(other: Bitset): boolean {
+    const { words, blockCount } = this;
+    const otherWords = other.words;
+    for (let block = 0; block < blockCount; block++) {
+      const word = words[block]!;
+      if (word !== 0 && (word & otherWords[block]!) !== word) return false;
+    }
+    return true;
+  }
+
   countRows(): number {
     const { words, blockCount } = this;
     const bitCounts = BIT_COUNTS_BY_HALF_WORD;

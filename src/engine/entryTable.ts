@@ -8,6 +8,8 @@ import { ensureLength } from './typedArrays';
 
 /** Below every size, so that an unknown size sorts first. */
 export const UNKNOWN_SIZE = -1;
+/** Stands for the time 0. Below every time, also one before 1970, so that it sorts first. */
+export const UNKNOWN_TIME = -Number.MAX_SAFE_INTEGER;
 
 const DIRECTORY_KIND_ID = FILE_KINDS.indexOf('directory');
 
@@ -48,7 +50,7 @@ export class EntryTable {
   /** Writes the fields that can change while the name and the type stay. */
   updateEntry(row: number, entry: IndexedEntry): void {
     this.sizes[row] = entry.isDirectory ? UNKNOWN_SIZE : (entry.size ?? UNKNOWN_SIZE);
-    this.modifiedTimes[row] = entry.modifiedAt;
+    this.modifiedTimes[row] = entry.modifiedAt === 0 ? UNKNOWN_TIME : entry.modifiedAt;
     if (entry.isPlaceholder) this.placeholderRows.addRow(row);
     else this.placeholderRows.removeRow(row);
     if (entry.documentId !== undefined || row < this.documentIdsByRow.length) {
@@ -58,11 +60,12 @@ export class EntryTable {
 
   getIndexedEntry(row: number): IndexedEntry {
     const size = this.sizes[row]!;
+    const modifiedTime = this.modifiedTimes[row]!;
     return {
       name: this.names.getName(row),
       isDirectory: this.isDirectoryRow(row),
       size: size === UNKNOWN_SIZE ? null : size,
-      modifiedAt: this.modifiedTimes[row]!,
+      modifiedAt: modifiedTime === UNKNOWN_TIME ? 0 : modifiedTime,
       isPlaceholder: this.placeholderRows.hasRow(row),
       documentId: this.documentIdsByRow[row] ?? undefined,
     };

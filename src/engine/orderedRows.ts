@@ -11,6 +11,8 @@ export const FIRST_PAGE_LENGTH = 500;
 /** Marking the rank of one row takes about as long as scanning this many ranks. */
 const MARKING_COST = 3;
 
+const SAMPLE_STRIDE = 64;
+
 /** The ranks read between two checks of whether enough rows have been found. */
 const STEP_LENGTH = 16 * BLOCK_LENGTH;
 
@@ -24,22 +26,33 @@ export class OrderedRows {
   private markedRanks?: Bitset;
 
   constructor(
-    private readonly rowSet: BitsetRowSet,
-    private readonly permutation: Permutation,
+    readonly rowSet: BitsetRowSet,
+    readonly permutation: Permutation,
   ) {}
 
   /** Returns the rows found so far, which start with the first `rowCount` of the set. */
   *findRows(rowCount: number): Task<readonly number[]> {
     const expectedCount = Math.min(rowCount, this.rowSet.count);
-    const rankCount = this.permutation.rowsByRank.length;
-    const markingCost = this.rowSet.count * MARKING_COST;
-    const expectedScanLength = (rankCount * expectedCount) / this.rowSet.count;
-    // The set may cluster at the far end of the order, so a scan gets a limit.
-    if (expectedScanLength < markingCost) yield* this.readRanks(expectedCount, markingCost);
     if (this.rows.length >= expectedCount) return this.rows;
-    if (rankCount - this.nextRank > markingCost) this.markedRanks ??= yield* this.markRanks();
-    yield* this.readRanks(expectedCount, rankCount);
+    if (this.markedRanks === undefined && !this.isScanCheaper(expectedCount - this.rows.length)) {
+      this.markedRanks = yield* this.markRanks();
+    }
+    while (!this.readSlice(expectedCount)) yield;
     return this.rows;
+  }
+
+  /** Judges by a sample of the ranks ahead, since a set often clusters in one part of the order. */
+  private isScanCheaper(missingCount: number): boolean {
+    const { rowsByRank } = this.permutation;
+    const rankCount = rowsByRank.length;
+    const endRank = this.nextRank + this.rowSet.count * MARKING_COST;
+    if (endRank >= rankCount) return true;
+    let estimatedCount = 0;
+    for (let rank = this.nextRank; rank < endRank; rank += SAMPLE_STRIDE) {
+      if (this.rowSet.bitset.hasRow(rowsByRank[rank]!)) estimatedCount += SAMPLE_STRIDE;
+      if (estimatedCount >= missingCount) return true;
+    }
+    return false;
   }
 
   private *markRanks(): Task<Bitset> {
@@ -52,18 +65,14 @@ export class OrderedRows {
     return markedRanks;
   }
 
-  private *readRanks(expectedCount: number, endRank: number): Task<void> {
-    while (!this.readSlice(expectedCount, endRank)) yield;
-  }
-
-  /** Returns true once `expectedCount` rows are found or `endRank` is reached. */
-  private readSlice(expectedCount: number, endRank: number): boolean {
+  /** Returns true once `expectedCount` rows are found. */
+  private readSlice(expectedCount: number): boolean {
     const { rows, markedRanks } = this;
     const { rowsByRank } = this.permutation;
     const rankCount = rowsByRank.length;
     const sliceEndRank = this.nextRank + LIGHT_SLICE_LENGTH;
     const appendRank = (rank: number) => rows.push(rowsByRank[rank]!);
-    while (rows.length < expectedCount && this.nextRank < endRank) {
+    while (rows.length < expectedCount) {
       const start = this.nextRank;
       if (start >= sliceEndRank) return false;
       const end = Math.min(start + STEP_LENGTH, rankCount);

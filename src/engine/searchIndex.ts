@@ -144,7 +144,7 @@ class ColumnarIndex implements SearchIndex {
 
   *createSnapshot(): Task<SnapshotPart[]> {
     // A snapshot marks the end of a series of changes.
-    this.state.orders.releaseSortKeys();
+    yield* this.state.orders.releaseMemory();
     return yield* writeSnapshot(this.state);
   }
 

@@ -83,7 +83,12 @@ export class SortOrders {
     return this.lastPermutation.permutation;
   }
 
-  releaseSortKeys(): void {
+  /** Frees what only a series of insertions needs. */
+  *releaseMemory(): Task<void> {
     this.comparison.releaseKeys();
+    for (const list of Object.values(this.lists)) {
+      list.packSegments();
+      yield;
+    }
   }
 }

@@ -37,19 +37,14 @@ export function findLowerBound(
  * a short move, so nothing is ever sorted as a whole. No segment is empty.
  */
 export class SortedRowList {
-  private readonly segments: Segment[] = [];
+  private segments: Segment[] = [];
   /** The first row of each segment. */
-  private readonly firstRows: number[] = [];
+  private firstRows: number[] = [];
   /** Increases with each insertion and removal. */
   version = 0;
 
   constructor(sortedRows: Uint32Array = new Uint32Array(0)) {
-    for (let start = 0; start < sortedRows.length; start += SEGMENT_CAPACITY) {
-      this.insertSegment(
-        this.segments.length,
-        sortedRows.subarray(start, start + SEGMENT_CAPACITY),
-      );
-    }
+    this.fillSegments(sortedRows);
   }
 
   /** Returns the first row that does not sort before `probe`. */
@@ -104,6 +99,22 @@ export class SortedRowList {
       offset += segment.rowCount;
     });
     return rows;
+  }
+
+  /** A split leaves two segments half empty; this frees that memory. */
+  packSegments(): void {
+    this.fillSegments(this.listRows());
+  }
+
+  private fillSegments(sortedRows: Uint32Array): void {
+    this.segments = [];
+    this.firstRows = [];
+    for (let start = 0; start < sortedRows.length; start += SEGMENT_CAPACITY) {
+      this.insertSegment(
+        this.segments.length,
+        sortedRows.subarray(start, start + SEGMENT_CAPACITY),
+      );
+    }
   }
 
   /** Returns the last segment whose first row does not sort after `probe`, or else the first. */

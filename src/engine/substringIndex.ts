@@ -1,4 +1,5 @@
 import type { Task } from '@/lib/task';
+import { isPlainText } from '@/query';
 
 import { Bitset, BLOCK_LENGTH } from './bitset';
 import { findCommonSubstrings } from './commonSubstrings';
@@ -43,8 +44,8 @@ export class SubstringIndex {
     public table: SubstringTable = { substrings: [], blockCount: 0, sampledRowCount: 0 },
   ) {}
 
-  /** Removes from `candidates` each row whose folded name lacks `text`. */
-  *retainRowsContaining(text: string, candidates: Bitset): Task<void> {
+  /** Removes from `candidates` each row whose folded name lacks `text`; all contain `heldText`. */
+  *retainRowsContaining(text: string, candidates: Bitset, heldText = ''): Task<void> {
     const { substrings, blockCount } = this.table;
     const equal = substrings.find((substring) => substring.text === text);
     if (equal !== undefined) {
@@ -53,9 +54,12 @@ export class SubstringIndex {
       return;
     }
     // A name that contains `text` contains each part of it.
-    selectRarestParts(substrings, text).forEach(({ rows }) => {
-      candidates.intersectWith(rows, blockCount);
-    });
+    selectRarestParts(substrings, text)
+      .filter((part) => !heldText.includes(part.text))
+      .forEach(({ rows }) => candidates.intersectWith(rows, blockCount));
+    if (isPlainText(heldText) && !isPlainText(text)) {
+      candidates.intersectWith(this.entries.nonPlainNameRows);
+    }
     // A name that contains a longer substring around `text` needs no scan.
     const longer = substrings.find((substring) => substring.text.includes(text));
     const certainRows = longer && candidates.createCopy().intersectWith(longer.rows);

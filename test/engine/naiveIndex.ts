@@ -50,7 +50,7 @@ function listSortValues(entry: NaiveEntry, field: SortOrder['field']): (string |
     name: createSortKey(entry.name),
     path: pathKey,
     size: entry.size ?? -1,
-    modified: entry.modifiedAt,
+    modified: entry.modifiedAt || -Infinity,
   };
   return [values[field], pathKey, entry.path];
 }

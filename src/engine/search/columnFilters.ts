@@ -4,15 +4,13 @@ import { foldText } from '@/query';
 import type { TokenFilter } from '@/query/types';
 
 import { Bitset } from '../bitset';
-import { UNKNOWN_SIZE } from '../entryTable';
+import { UNKNOWN_SIZE, UNKNOWN_TIME } from '../entryTable';
 import type { IndexState } from '../indexState';
 import { retainRowsInSlices } from '../rowSet';
 import { LIGHT_SLICE_LENGTH, runInSlices } from '../slices';
 import { findLowerBound } from '../sortedRowList';
 import type { SearchCache } from './searchCache';
 import { matchNameLiteral } from './textFilter';
-
-const UNKNOWN_TIME = 0;
 
 type ColumnFilter = Exclude<TokenFilter, { type: 'text' }>;
 type RangeFilter = Extract<TokenFilter, { type: 'size' | 'modified' }>;
@@ -39,19 +37,14 @@ function* matchRange(
   const rowCount = sortedRows.length;
   const findRank = (value: number) =>
     findLowerBound(sortedRows, 0, rowCount, (row) => values[row]! - value);
-  const start = findRank(range.start);
+  const start = findRank(Math.max(range.start, unknownValue + 1));
   const end = Math.max(start, findRank(range.end));
-  // Sizes and times are whole numbers.
-  const unknownRows = sortedRows.subarray(findRank(unknownValue), findRank(unknownValue + 1));
-  const excludedLists =
-    unknownValue >= range.start && unknownValue < range.end ? [unknownRows] : [];
-
-  const rows = candidates.createCopy();
-  if (end - start > rowCount / 2) {
-    excludedLists.push(sortedRows.subarray(0, start), sortedRows.subarray(end));
-  } else rows.intersectWith(yield* markListedRows(rowCount, [sortedRows.subarray(start, end)]));
-  if (excludedLists.length > 0) rows.subtractRows(yield* markListedRows(rowCount, excludedLists));
-  return rows;
+  if (end - start < rowCount / 2) {
+    const insideRows = yield* markListedRows(rowCount, [sortedRows.subarray(start, end)]);
+    return insideRows.intersectWith(candidates);
+  }
+  const outsideLists = [sortedRows.subarray(0, start), sortedRows.subarray(end)];
+  return candidates.createCopy().subtractRows(yield* markListedRows(rowCount, outsideLists));
 }
 
 /** The end of the name narrows the rows; the column then rules out directories and `.env`. */

@@ -75,7 +75,7 @@ export function* runSearch(
     matches = yield* testCandidates(candidates, permutation, onFirstRows);
     cache.storeMatches(createTokenListKey(tokens), matches);
   }
-  const orderedRows = new OrderedRows(matches, permutation);
+  const orderedRows = cache.getOrderedRows(matches, permutation);
   yield* orderedRows.findRows(FIRST_PAGE_LENGTH);
   return {
     matches,

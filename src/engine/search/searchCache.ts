@@ -2,11 +2,14 @@ import type { Task } from '@/lib/task';
 import type { NameLiteral } from '@/query/types';
 
 import type { Bitset } from '../bitset';
+import { OrderedRows } from '../orderedRows';
+import type { Permutation } from '../permutation';
 import type { BitsetRowSet } from '../rowSet';
 import { impliesLiteral } from './literals';
 
 /** Enough to delete a long query key by key. Each entry costs one bit per row. */
 const MAX_ENTRY_COUNT = 32;
+const MAX_ORDERED_RESULT_COUNT = 4;
 const MAX_LITERAL_RESULT_COUNT = 12;
 
 interface LiteralResult {
@@ -23,6 +26,8 @@ export class SearchCache {
   private readonly matchesByKey = new Map<string, BitsetRowSet>();
   /** Newest first. */
   private readonly literalResults: LiteralResult[] = [];
+
+  private orderedResults: OrderedRows[] = [];
 
   constructor(
     readonly visibleRows: BitsetRowSet,
@@ -43,14 +48,28 @@ export class SearchCache {
     if (matchesByKey.size > MAX_ENTRY_COUNT) matchesByKey.delete(matchesByKey.keys().next().value!);
   }
 
+  /** The last letters of a word, a space or a backspace often leave the matches as they were. */
+  getOrderedRows(matches: BitsetRowSet, permutation: Permutation): OrderedRows {
+    const results = this.orderedResults.filter((result) => result.permutation === permutation);
+    const equalResult = results.find(
+      ({ rowSet }) =>
+        rowSet === matches ||
+        (rowSet.count === matches.count && matches.bitset.isSubsetOf(rowSet.bitset)),
+    );
+    if (equalResult !== undefined) return equalResult;
+    const result = new OrderedRows(matches, permutation);
+    this.orderedResults = [result, ...results].slice(0, MAX_ORDERED_RESULT_COUNT);
+    return result;
+  }
+
   /**
    * Returns those of `candidates` that hold `literal`. `removeMismatches` gets only the ones that
-   * held a part of it, so each further character of a term has less to scan.
+   * held a part of it, `heldLiteral`, so each further character of a term has less to scan.
    */
   *matchLiteral(
     literal: NameLiteral,
     candidates: Bitset,
-    removeMismatches: (rows: Bitset) => Task<void>,
+    removeMismatches: (rows: Bitset, heldLiteral?: NameLiteral) => Task<void>,
   ): Task<Bitset> {
     const [closest] = this.literalResults
       .filter((result) => result.candidates === candidates)
@@ -58,7 +77,7 @@ export class SearchCache {
       .sort((first, second) => second.literal.text.length - first.literal.text.length);
     if (closest !== undefined && impliesLiteral(closest.literal, literal)) return closest.rows;
     const rows = (closest?.rows ?? candidates).createCopy();
-    yield* removeMismatches(rows);
+    yield* removeMismatches(rows, closest?.literal);
     this.literalResults.unshift({ literal, candidates, rows });
     this.literalResults.splice(MAX_LITERAL_RESULT_COUNT);
     return rows;

@@ -50,6 +50,10 @@ function* matchDirectories(
   return rows;
 }
 
+function getAnchoredText({ text, isAtStart, isAtEnd }: NameLiteral): string {
+  return (isAtStart ? NAME_SEPARATOR : '') + text + (isAtEnd ? NAME_SEPARATOR : '');
+}
+
 export function* matchNameLiteral(
   { substrings }: IndexState,
   cache: SearchCache,
@@ -57,10 +61,12 @@ export function* matchNameLiteral(
   candidates: Bitset,
 ): Task<Bitset> {
   if (literal.text.includes(NAME_SEPARATOR)) return Bitset.createEmpty();
-  const prefix = literal.isAtStart ? NAME_SEPARATOR : '';
-  const text = prefix + literal.text + (literal.isAtEnd ? NAME_SEPARATOR : '');
-  return yield* cache.matchLiteral(literal, candidates, (rows) =>
-    substrings.retainRowsContaining(text, rows),
+  return yield* cache.matchLiteral(literal, candidates, (rows, heldLiteral) =>
+    substrings.retainRowsContaining(
+      getAnchoredText(literal),
+      rows,
+      heldLiteral && getAnchoredText(heldLiteral),
+    ),
   );
 }
 
