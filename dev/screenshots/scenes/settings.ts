@@ -65,6 +65,19 @@ export default [
     },
   },
   {
+    name: 'settings-exclusions',
+    async arrange(preview) {
+      for (const query of ['Lisbon itinerary', 'customer interviews']) {
+        await preview.typeQuery(query);
+        await preview.getResults().first().click();
+        await preview.pressButton('Exclude this folder');
+        await preview.waitForText('No matches');
+      }
+      await preview.openTab('Settings');
+      await preview.page.getByText('External drives', { exact: true }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'settings-rebuilding',
     async arrange(preview) {
       await preview.openTab('Settings');

@@ -2,20 +2,11 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import type { StorageSummary } from '@/engine/insights';
-import { getBaseName, getParentPath } from '@/lib/path';
-import { formatCount } from '@/lib/format';
-import { navigateToSearch, useContainer, useIndexStatus } from '@/state';
-import {
-  ActionButton,
-  EmptyStateView,
-  GroupedSection,
-  ScreenFrame,
-  ScreenTitle,
-  ScrollingPage,
-} from '@/ui';
+import { navigateToSearch, useIndexStatus } from '@/state';
+import { ActionButton, EmptyStateView, ScreenFrame, ScreenTitle, ScrollingPage } from '@/ui';
 
 import { KindBreakdown } from './components/KindBreakdown';
-import { SIZE_ROW_DIVIDER_INSET, SizeRow } from './components/SizeRow';
+import { LargestDirectories, LargestFiles } from './components/LargestItems';
 import { useStorageSummary } from './useStorageSummary';
 
 export function StorageScreen() {
@@ -35,43 +26,11 @@ export function StorageScreen() {
 }
 
 function StorageSections({ summary }: { summary: StorageSummary }) {
-  const { thumbnails } = useContainer().services;
-  const { directories, files } = summary;
-
   return (
     <>
       <KindBreakdown summary={summary} />
-      {directories.length > 0 && (
-        <GroupedSection title="Largest folders" dividerInset={SIZE_ROW_DIVIDER_INSET}>
-          {directories.map(({ path, size, fileCount, query }) => (
-            <SizeRow
-              key={path}
-              kind="directory"
-              name={getBaseName(path)}
-              parentPath={getParentPath(path)}
-              detail={formatCount(fileCount, 'file')}
-              size={size}
-              largestSize={directories[0]?.size ?? size}
-              query={query}
-            />
-          ))}
-        </GroupedSection>
-      )}
-      <GroupedSection title="Largest files" dividerInset={SIZE_ROW_DIVIDER_INSET}>
-        {files.map(({ entry, query }) => (
-          <SizeRow
-            key={entry.path}
-            kind={entry.kind}
-            name={entry.name}
-            parentPath={entry.parentPath}
-            size={entry.size ?? 0}
-            largestSize={files[0]?.entry.size ?? 0}
-            query={query}
-            thumbnailUri={thumbnails.getThumbnailUri(entry)}
-            modifiedAt={entry.modifiedAt}
-          />
-        ))}
-      </GroupedSection>
+      <LargestDirectories directories={summary.directories} />
+      <LargestFiles files={summary.files} />
     </>
   );
 }

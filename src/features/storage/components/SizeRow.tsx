@@ -1,15 +1,14 @@
+import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { formatSize } from '@/lib/format';
-import type { FileKind } from '@/model/fileKind';
-import { AppText, FileTile, KIND_APPEARANCES, ProportionBar } from '@/ui';
+import type { ColorRole } from '@/theme';
+import { AppText, ProportionBar } from '@/ui';
 
 import { useRunSearchBySize } from '../useRunSearchBySize';
 
-export const SIZE_ROW_DIVIDER_INSET = 64;
-
 interface SizeRowProps {
-  kind: FileKind;
+  tile: ReactNode;
   name: string;
   parentPath: string;
   /** Shown under the size. */
@@ -18,22 +17,20 @@ interface SizeRowProps {
   /** The size that fills the bar. */
   largestSize: number;
   query: string;
-  thumbnailUri?: string | null;
-  modifiedAt?: number;
+  barColor?: ColorRole;
 }
 
 export function SizeRow({
+  tile,
   name,
   parentPath,
   detail,
   size,
   largestSize,
   query,
-  ...tileProps
+  barColor,
 }: SizeRowProps) {
   const runSearchBySize = useRunSearchBySize();
-  const { kind } = tileProps;
-  const barColor = kind === 'directory' ? 'primary' : KIND_APPEARANCES[kind].color;
 
   return (
     <Pressable
@@ -43,7 +40,7 @@ export function SizeRow({
       onPress={() => runSearchBySize(query)}
       className="flex-row items-center gap-3 py-3 pe-4 ps-3 active:bg-recessed"
     >
-      <FileTile {...tileProps} />
+      {tile}
       <View className="flex-1">
         <View className="flex-row items-center gap-3">
           <AppText
