@@ -16,6 +16,7 @@ jest.mock('expo', () => ({
 jest.mock('expo-constants', () => ({ expoConfig: require('../../app.json').expo }));
 jest.mock('expo-notifications', () => ({}));
 jest.mock('expo-sqlite', () => ({}));
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
