@@ -68,7 +68,7 @@ export function EntryMenu({ entry, runFlow, onRename, onClose }: EntryMenuProps)
         ))}
       </View>
       <View className="flex-row gap-2 px-4 pb-3">
-        <CompactButton label="Rename" icon="pencil-outline" onPress={onRename} />
+        <CompactButton label="Rename" icon="create-outline" onPress={onRename} />
         <CompactButton
           label="Search in this folder"
           icon="search-outline"

@@ -44,7 +44,12 @@ export function ProgressPrompt({ title, store, onCancel }: ProgressPromptProps) 
             {progress?.currentName}
           </AppText>
           {progress !== null && progress.totalCount > 1 && (
-            <AppText size="label" weight="semibold" style={{ fontVariant: ['tabular-nums'] }}>
+            <AppText
+              size="label"
+              weight="semibold"
+              className="shrink-0"
+              style={{ fontVariant: ['tabular-nums'] }}
+            >
               {`${formatNumber(progress.finishedCount)} of ${formatNumber(progress.totalCount)}`}
             </AppText>
           )}

@@ -2,12 +2,13 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { formatSize } from '@/lib/format';
+import { getBaseName } from '@/lib/path';
 import type { RemovalTarget } from '@/operations';
-import { AppText, SheetPrompt } from '@/ui';
+import { useTileProps } from '@/state';
+import { AppText, FileTile, SheetPrompt } from '@/ui';
 
 import type { RemovalQuestion } from '../dialogController';
 import { describeContents, describeRemovalQuestion } from '../messages/removalMessages';
-import { EntryTile } from './EntryTile';
 import { ExpandableList } from './ExpandableList';
 
 const MAX_INITIAL_DIRECTORY_COUNT = 10;
@@ -16,7 +17,7 @@ function TargetRow({ target }: { target: RemovalTarget }) {
   const { entry } = target;
   return (
     <View accessible className="flex-row items-center gap-3 px-3 py-2">
-      <EntryTile entry={entry} />
+      <FileTile {...useTileProps(entry)} />
       <View className="flex-1">
         <AppText size="compact" weight="medium" numberOfLines={1} ellipsizeMode="middle">
           {entry.name}
@@ -24,7 +25,7 @@ function TargetRow({ target }: { target: RemovalTarget }) {
         <AppText size="note" color="foregroundSecondary" numberOfLines={2}>
           {entry.isDirectory
             ? `Folder with ${describeContents([target])}`
-            : `${formatSize(entry.size)} · ${entry.parentPath}`}
+            : `${formatSize(entry.size)} · in ${getBaseName(entry.parentPath)}`}
         </AppText>
       </View>
     </View>

@@ -3,8 +3,6 @@ import type { RemovalTarget } from '@/operations';
 
 import type { RemovalQuestion } from '../dialogController';
 
-const IRREVERSIBLE = 'This can’t be undone.';
-
 export function describeRemovalQuestion({ plan, isTrashRefused }: RemovalQuestion) {
   const trashCount = plan.trashTargets.length;
   const permanentCount = plan.permanentTargets.length;
@@ -21,19 +19,19 @@ export function describeRemovalQuestion({ plan, isTrashRefused }: RemovalQuestio
   if (trashCount === 0) {
     const cause = isTrashRefused
       ? `The system trash didn’t take ${pronoun} after all.`
-      : `The system trash can’t take ${pronoun}.`;
+      : `The system trash doesn’t accept ${pronoun}.`;
     return {
       title:
         permanentCount === 1
           ? 'Delete permanently?'
           : `Delete ${formatNumber(permanentCount)} items permanently?`,
-      message: `${cause} ${IRREVERSIBLE}`,
+      message: `${cause} This can’t be undone.`,
       confirmLabel: 'Delete permanently',
     };
   }
   return {
     title: `Move ${formatNumber(trashCount)} to trash and delete ${formatNumber(permanentCount)} permanently?`,
-    message: `The system trash can’t take ${formatCount(permanentCount, 'item')}. Deleting can’t be undone.`,
+    message: `The system trash doesn’t accept ${formatCount(permanentCount, 'item')}. Deleting can’t be undone.`,
     confirmLabel: 'Trash and delete permanently',
   };
 }
