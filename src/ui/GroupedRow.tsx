@@ -33,7 +33,7 @@ export function GroupedRow({
     <View className="min-h-12 flex-row items-center gap-3 px-4">
       {icon && <AppIcon name={icon} color={color} />}
       <View className="flex-1 gap-0.5 py-3">
-        <AppText color={color} numberOfLines={2}>
+        <AppText color={color} numberOfLines={3}>
           {label}
         </AppText>
         {detail !== undefined && (

@@ -23,3 +23,4 @@ export { showToast, ToastHost } from './toast';
 export { useBackButton } from './useBackButton';
 export { useBottomOffset } from './useBottomOffset';
 export { useInputTextProps } from './useInputTextProps';
+export { useIsLargeText } from './useIsLargeText';

@@ -9,9 +9,10 @@ const LONG_DIRECTORY_NAMES = [
   'صور العطلة الصيفية',
 ];
 
-async function scrollToEnd({ page }: PreviewSession): Promise<void> {
+/** Scrolls to the end by default. */
+async function scrollSettings({ page }: PreviewSession, offset = 2000): Promise<void> {
   await page.getByText('What to index').hover();
-  await page.mouse.wheel(0, 2000);
+  await page.mouse.wheel(0, offset);
 }
 
 async function connectDrive(preview: PreviewSession, answer: string): Promise<void> {
@@ -19,7 +20,7 @@ async function connectDrive(preview: PreviewSession, answer: string): Promise<vo
   await preview.device.setDeviceState({ isDriveConnected: true });
   await preview.pressButton(answer);
   await preview.waitForText(answer === 'Allow' ? 'Ready' : 'Needs access');
-  await scrollToEnd(preview);
+  await scrollSettings(preview);
 }
 
 function pressSwitch({ page }: PreviewSession, name: string): Promise<void> {
@@ -74,7 +75,8 @@ export default [
         await preview.waitForText('No matches');
       }
       await preview.openTab('Settings');
-      await preview.page.getByText('External drives', { exact: true }).scrollIntoViewIfNeeded();
+      await preview.page.getByText(/^Excluded .* from search/).waitFor({ state: 'hidden' });
+      await scrollSettings(preview, 300);
     },
   },
   {
@@ -124,7 +126,7 @@ export default [
     platform: 'ios',
     async arrange(preview) {
       await preview.openTab('Settings');
-      await scrollToEnd(preview);
+      await scrollSettings(preview);
     },
   },
 ] satisfies Scene[];

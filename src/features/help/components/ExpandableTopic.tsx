@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { AppIcon, AppText, type IconName } from '@/ui';
+import { AppIcon, AppText, useIsLargeText, type IconName } from '@/ui';
 
 interface ExpandableTopicProps {
   title: string;
@@ -23,6 +23,7 @@ export function ExpandableTopic({
   children,
 }: ExpandableTopicProps) {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const isLargeText = useIsLargeText();
 
   return (
     <View>
@@ -38,7 +39,7 @@ export function ExpandableTopic({
           {title}
         </AppText>
         <View className="flex-1 items-end">
-          {!isExpanded && previewQuery !== undefined && (
+          {!isExpanded && !isLargeText && previewQuery !== undefined && (
             <AppText
               isMonospace
               size="note"

@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { getBaseName, getParentPath, joinPath } from '@/lib/path';
 import type { ExcludedDirectory } from '@/model/volume';
 import { useIndexStatus } from '@/state';
-import { GroupedRow, GroupedSection, IconButton } from '@/ui';
+import { AppIcon, AppText, GroupedRow, GroupedSection, IconButton } from '@/ui';
 
 import { useSettingsActions } from '../useSettingsActions';
 
@@ -38,19 +38,27 @@ function ExclusionRow({ directory }: { directory: ExcludedDirectory }) {
   const name = getBaseName(directory.relativePath);
 
   return (
-    <GroupedRow
-      icon="ban-outline"
-      label={name}
-      detail={joinPath(volumeName, getParentPath(directory.relativePath))}
-      trailing={
-        <View className="-me-3">
-          <IconButton
-            icon="remove-circle-outline"
-            label={`Stop excluding ${name}`}
-            onPress={() => removeExclusion(directory, name)}
-          />
-        </View>
-      }
-    />
+    <View className="flex-row items-center pe-1 ps-4">
+      <AppIcon name="ban-outline" />
+      <View accessible className="ms-3 flex-1 gap-0.5 py-3">
+        <AppText numberOfLines={1} className="text-left">
+          {name}
+        </AppText>
+        <AppText
+          size="note"
+          color="foregroundSecondary"
+          numberOfLines={1}
+          ellipsizeMode="head"
+          className="text-left"
+        >
+          {joinPath(volumeName, getParentPath(directory.relativePath))}
+        </AppText>
+      </View>
+      <IconButton
+        icon="remove-circle-outline"
+        label={`Stop excluding ${name}`}
+        onPress={() => removeExclusion(directory, name)}
+      />
+    </View>
   );
 }

@@ -1,8 +1,8 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Volume } from '@/model/volume';
 import { useContainer, useRootActions } from '@/state';
-import { AppIcon, AppText, IconButton, OptionChip, StateBadge } from '@/ui';
+import { AppIcon, AppText, IconButton, OptionChip, StateBadge, useIsLargeText } from '@/ui';
 
 import { useVolume } from '../useVolumes';
 import {
@@ -12,9 +12,6 @@ import {
   VOLUME_ICONS,
 } from '../volumeDescription';
 
-/** From this font scale on, the action would leave the name too little width beside it. */
-const STACKING_FONT_SCALE = 1.3;
-
 interface VolumeRowProps {
   volumeId: string;
   onRemove: (volume: Volume) => void;
@@ -22,7 +19,7 @@ interface VolumeRowProps {
 
 export function VolumeRow({ volumeId, onRemove }: VolumeRowProps) {
   const volume = useVolume(volumeId);
-  const isStacked = useWindowDimensions().fontScale >= STACKING_FONT_SCALE;
+  const isStacked = useIsLargeText();
   if (!volume) return null;
 
   const removalVerb = volume.origin === 'external' ? 'Forget' : 'Remove';

@@ -76,15 +76,15 @@ function LegendRow({ usage: { kind, size, fileCount, query } }: { usage: KindUsa
         className="h-3 w-3 rounded-full"
         style={{ backgroundColor: palette[KIND_APPEARANCES[kind].color] }}
       />
-      <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+      <View className="-me-2 flex-1 flex-row flex-wrap items-baseline gap-x-2">
         <AppText size="compact">{KIND_LABELS[kind]}</AppText>
-        <AppText size="fine" color="foregroundTertiary">
+        <AppText size="fine" color="foregroundTertiary" className="grow">
           {fileCountText}
         </AppText>
+        <AppText size="label" weight="semibold">
+          {formatSize(size)}
+        </AppText>
       </View>
-      <AppText size="label" weight="semibold" className="-me-2">
-        {formatSize(size)}
-      </AppText>
       <AppIcon name="chevron-forward" size={16} color="foregroundTertiary" />
     </Pressable>
   );

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { formatSize } from '@/lib/format';
 import type { ColorRole } from '@/theme';
-import { AppText, ProportionBar } from '@/ui';
+import { AppText, ProportionBar, useIsLargeText } from '@/ui';
 
 import { useRunSearchBySize } from '../useRunSearchBySize';
 
@@ -31,6 +31,7 @@ export function SizeRow({
   barColor,
 }: SizeRowProps) {
   const runSearchBySize = useRunSearchBySize();
+  const isStacked = useIsLargeText();
 
   return (
     <Pressable
@@ -42,17 +43,17 @@ export function SizeRow({
     >
       {tile}
       <View className="flex-1">
-        <View className="flex-row items-center gap-3">
+        <View className={isStacked ? '' : 'flex-row items-center justify-between gap-3'}>
           <AppText
             size="compact"
             weight="medium"
             numberOfLines={1}
             ellipsizeMode="middle"
-            className="flex-1 text-left"
+            className="shrink text-left"
           >
             {name}
           </AppText>
-          <AppText size="label" weight="semibold">
+          <AppText size="label" weight="semibold" className="shrink-0">
             {formatSize(size)}
           </AppText>
         </View>
