@@ -30,7 +30,7 @@ async function findFreePort(): Promise<number> {
 }
 
 /** Starts the preview on a free port, unless PREVIEW_URL names one that is running. */
-export async function startDevServer(): Promise<DevServer> {
+export async function startDevServer(expoArguments: readonly string[]): Promise<DevServer> {
   if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, stop: async () => undefined };
 
   const port = await findFreePort();
@@ -44,6 +44,7 @@ export async function startDevServer(): Promise<DevServer> {
       '--localhost',
       '--port',
       String(port),
+      ...expoArguments,
     ],
     {
       cwd: REPOSITORY_ROOT,

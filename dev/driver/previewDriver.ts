@@ -34,8 +34,9 @@ export class PreviewDriver {
     private readonly browser: Browser,
   ) {}
 
-  static async start(): Promise<PreviewDriver> {
-    const server = await startDevServer();
+  /** `expoArguments` go to `expo start`. */
+  static async start(expoArguments: readonly string[] = []): Promise<PreviewDriver> {
+    const server = await startDevServer(expoArguments);
     try {
       return new PreviewDriver(server, await launchChromium());
     } catch (error) {

@@ -17,6 +17,8 @@ const NO_ROWS: readonly number[] = [];
 /** Leaves room for a few characters and the extension below a small icon. */
 const MIN_CELL_WIDTH = 80;
 const CELL_GAP = 4;
+/** In dp. Every row drawn beyond the viewport is drawn again on each keystroke. */
+const DRAW_DISTANCE = 150;
 
 function useListLayout(isGrid: boolean, iconSize: number) {
   const { left, right } = useSafeAreaInsets();
@@ -70,6 +72,7 @@ export function ResultList() {
       numColumns={columnCount}
       ListHeaderComponent={rows.length > 0 ? SortBar : null}
       ListEmptyComponent={NoMatchesState}
+      drawDistance={DRAW_DISTANCE}
       onEndReached={loadNextPage}
       onEndReachedThreshold={4}
       // Anchoring to a row would scroll the list whenever a keystroke moves that row.
