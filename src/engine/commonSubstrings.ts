@@ -5,6 +5,7 @@ import { runInSlices } from './slices';
 
 /** A substring that fewer of the sampled names contain is cheap enough to scan for. */
 const MIN_NAME_SHARE = 0.03;
+const MIN_NAME_COUNT = 3;
 
 /** A substring is left out when a longer one that contains it finds this share of its names. */
 const REDUNDANT_SHARE = 0.95;
@@ -55,13 +56,14 @@ export function* findCommonSubstrings(names: readonly string[]): Task<string[]> 
     });
   });
 
+  const minCount = Math.max(names.length * MIN_NAME_SHARE, MIN_NAME_COUNT);
   const selectedCounts = new Map<string, number>();
   let shorterCounts = new Map([['', names.length]]);
   for (let length = 1; length <= MAX_SUBSTRING_LENGTH && shorterCounts.size > 0; length++) {
     const counts = yield* countSubstrings(texts, startOffsetsByText, length, shorterCounts);
     shorterCounts = new Map();
     counts.forEach((count, substring) => {
-      if (count < names.length * MIN_NAME_SHARE) return;
+      if (count < minCount) return;
       shorterCounts.set(substring, count);
       selectedCounts.set(substring, count);
       // Single characters stay: they narrow the candidates of every other term.

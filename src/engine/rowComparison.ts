@@ -9,7 +9,8 @@ import type { RowProbe } from './sortedRowList';
 const SEGMENT_SEPARATOR = '\0';
 
 /** Keys are kept in pages, so that no array of every row has to grow or be allocated at once. */
-const KEY_PAGE_LENGTH = 256;
+const KEY_PAGE_BITS = 8;
+const KEY_PAGE_LENGTH = 1 << KEY_PAGE_BITS;
 
 function compareText(first: string, second: string): number {
   if (first === second) return 0;
@@ -23,9 +24,8 @@ class SortKeyCache {
   constructor(private readonly createKey: (id: number) => string) {}
 
   getKey(id: number): string {
-    const offset = id % KEY_PAGE_LENGTH;
-    const page = (this.pages[(id - offset) / KEY_PAGE_LENGTH] ??= new Array(KEY_PAGE_LENGTH));
-    return (page[offset] ??= this.createKey(id));
+    const page = (this.pages[id >> KEY_PAGE_BITS] ??= new Array(KEY_PAGE_LENGTH));
+    return (page[id & (KEY_PAGE_LENGTH - 1)] ??= this.createKey(id));
   }
 
   releaseKeys(): void {
@@ -39,8 +39,9 @@ class SortKeyCache {
  * removed row stays in the orders, behind any later entry of its path).
  */
 export class RowComparison {
+  private lastName = { name: '', key: '' };
   private readonly nameKeys = new SortKeyCache((row) =>
-    createSortKey(this.entries.names.getName(row)),
+    this.createNameKey(this.entries.names.getName(row)),
   );
   private readonly directoryKeys: SortKeyCache = new SortKeyCache((id) => {
     const parentId = this.directories.parentIds[id]!;
@@ -73,13 +74,19 @@ export class RowComparison {
 
   /** Seeks, in the path order, the position before every row of that directory and name. */
   createChildProbe(directoryId: number, name: string): RowProbe {
-    return this.createPathProbe(directoryId, name, createSortKey(name), Infinity);
+    return this.createPathProbe(directoryId, name, this.createNameKey(name), Infinity);
   }
 
   /** The keys take as much memory as the names, and only a series of insertions reuses them. */
   releaseKeys(): void {
     this.nameKeys.releaseKeys();
     this.directoryKeys.releaseKeys();
+  }
+
+  /** An insertion follows the search for its name, so the last key is needed again. */
+  private createNameKey(name: string): string {
+    if (name !== this.lastName.name) this.lastName = { name, key: createSortKey(name) };
+    return this.lastName.key;
   }
 
   private createPathProbe(
@@ -93,21 +100,24 @@ export class RowComparison {
     const { paths } = this.directories;
     const pathKey = directoryKeys.getKey(directoryId) + nameKey;
 
-    function compareKeys(otherRow: number, otherDirectoryId: number): number {
-      if (otherDirectoryId === directoryId) return compareText(nameKeys.getKey(otherRow), nameKey);
-      const otherDirectoryKey = directoryKeys.getKey(otherDirectoryId);
-      if (!pathKey.startsWith(otherDirectoryKey)) return otherDirectoryKey < pathKey ? -1 : 1;
-      return compareText(otherDirectoryKey + nameKeys.getKey(otherRow), pathKey);
-    }
-
-    return (otherRow) => {
-      const otherDirectoryId = directoryIds[otherRow]!;
+    function breakTie(otherRow: number, otherDirectoryId: number): number {
       return (
-        compareKeys(otherRow, otherDirectoryId) ||
         compareText(paths[otherDirectoryId] + names.getName(otherRow), paths[directoryId] + name) ||
         otherDirectoryId - directoryId ||
         row - otherRow
       );
+    }
+
+    return (otherRow) => {
+      const otherDirectoryId = directoryIds[otherRow]!;
+      if (otherDirectoryId === directoryId) {
+        return compareText(nameKeys.getKey(otherRow), nameKey) || breakTie(otherRow, directoryId);
+      }
+      const otherDirectoryKey = directoryKeys.getKey(otherDirectoryId);
+      // Only in an ancestor directory does the other row's own name take part.
+      if (!pathKey.startsWith(otherDirectoryKey)) return otherDirectoryKey < pathKey ? -1 : 1;
+      const otherPathKey = otherDirectoryKey + nameKeys.getKey(otherRow);
+      return compareText(otherPathKey, pathKey) || breakTie(otherRow, otherDirectoryId);
     };
   }
 }

@@ -50,8 +50,8 @@ class ColumnarIndex implements SearchIndex {
     const directoryId = entries.directoryIds[row]!;
     const { volume } = volumes[directories.volumeIndexes[directoryId]!]!;
     const parentPath = directories.paths[directoryId]!.slice(1, -1);
-    return {
-      ...entry,
+    // Several times faster on Hermes than a transpiled spread, which an export would feel.
+    return Object.assign(entry, {
       volumeId: volume.id,
       root: volume.root,
       relativePath: joinPath(parentPath.slice(volume.displayName.length + 1), entry.name),
@@ -59,7 +59,7 @@ class ColumnarIndex implements SearchIndex {
       parentPath,
       path: `${parentPath}/${entry.name}`,
       isStale: volume.visibility === 'stale',
-    };
+    });
   }
 
   getFileCount(volumeId?: string): number {

@@ -2,7 +2,7 @@
 export type RowProbe = (row: number) => number;
 
 /** An insertion moves at most this many rows. */
-const SEGMENT_CAPACITY = 1024;
+const SEGMENT_CAPACITY = 512;
 
 interface Segment {
   rows: Uint32Array;
@@ -40,6 +40,7 @@ export class SortedRowList {
   private segments: Segment[] = [];
   /** The first row of each segment. */
   private firstRows: number[] = [];
+  private lastSegmentIndex = 0;
   /** Increases with each insertion and removal. */
   version = 0;
 
@@ -119,10 +120,15 @@ export class SortedRowList {
 
   /** Returns the last segment whose first row does not sort after `probe`, or else the first. */
   private findSegmentIndex(probe: RowProbe): number {
-    const { firstRows } = this;
-    const index = findLowerBound(firstRows, 0, firstRows.length, probe);
-    const isAtFirstRow = index < firstRows.length && probe(firstRows[index]!) === 0;
-    return isAtFirstRow ? index : Math.max(index - 1, 0);
+    const { firstRows, lastSegmentIndex } = this;
+    const startsAfterProbe = (index: number) =>
+      index >= firstRows.length || probe(firstRows[index]!) > 0;
+    // Siblings arrive together, and are often neighbors in the order too.
+    if (startsAfterProbe(lastSegmentIndex) || !startsAfterProbe(lastSegmentIndex + 1)) {
+      const index = findLowerBound(firstRows, 0, firstRows.length, probe);
+      this.lastSegmentIndex = startsAfterProbe(index) ? Math.max(index - 1, 0) : index;
+    }
+    return this.lastSegmentIndex;
   }
 
   private insertSegment(segmentIndex: number, rows: Uint32Array): void {

@@ -24,6 +24,8 @@ export interface SubstringTable {
 /** Each costs one bit per row. */
 const MAX_SUBSTRING_COUNT = 192;
 const SAMPLE_LENGTH = 1024;
+/** A small index is quick to scan anyway, so selecting its substrings must be quick too. */
+const MIN_ROWS_PER_SAMPLE = 32;
 /** The substrings are selected again each time that the index has grown by this factor. */
 const RESAMPLING_GROWTH = 1.25;
 /** Up to this many of the newest blocks stay unindexed, so that a small change costs nothing. */
@@ -111,8 +113,9 @@ export class SubstringIndex {
 
   private sampleNames(): string[] {
     const { foldedNames, rowCount } = this.entries;
-    return Array.from({ length: Math.min(SAMPLE_LENGTH, rowCount >> 3) }, (_, index) =>
-      foldedNames.getName(Math.floor(((index * GOLDEN_RATIO) % 1) * rowCount)),
+    return Array.from(
+      { length: Math.min(SAMPLE_LENGTH, Math.floor(rowCount / MIN_ROWS_PER_SAMPLE)) },
+      (_, index) => foldedNames.getName(Math.floor(((index * GOLDEN_RATIO) % 1) * rowCount)),
     );
   }
 }

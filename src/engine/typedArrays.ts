@@ -1,7 +1,7 @@
 export type NumberColumn = Uint8Array | Int32Array | Uint32Array | Float64Array;
 
 /** Above 1, so that appends take amortized constant time; low, so that little memory is unused. */
-const GROWTH_FACTOR = 1.125;
+const GROWTH_FACTOR = 1.05;
 const MIN_GROWTH = 64;
 
 /** Returns `column`, or a zero-padded copy of it if it has fewer than `length` elements. */

@@ -8,7 +8,7 @@ import type { BitsetRowSet } from '../rowSet';
 import { impliesLiteral } from './literals';
 
 /** Enough to delete a long query key by key. Each entry costs one bit per row. */
-const MAX_ENTRY_COUNT = 32;
+const MAX_ENTRY_COUNT = 24;
 const MAX_ORDERED_RESULT_COUNT = 4;
 const MAX_LITERAL_RESULT_COUNT = 12;
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod/mini';
 
 import type { Task } from '@/lib/task';
 
@@ -71,10 +71,12 @@ export class PartWriter {
 function parseManifest(data: SnapshotPart['data'] | undefined): [string, number][] | null {
   if (typeof data !== 'string') return null;
   try {
-    const { checksums, checksum } = manifestSchema.parse(JSON.parse(data));
-    return checksum === computeChecksum(JSON.stringify(checksums)) ? checksums : null;
+    const manifest = manifestSchema.safeParse(JSON.parse(data)).data;
+    const isIntact =
+      manifest && manifest.checksum === computeChecksum(JSON.stringify(manifest.checksums));
+    return isIntact ? manifest.checksums : null;
   } catch (error) {
-    if (error instanceof SyntaxError || error instanceof z.ZodError) return null;
+    if (error instanceof SyntaxError) return null;
     throw error;
   }
 }
