@@ -1,5 +1,3 @@
-import '@test/setupGestureLists';
-
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp, renderIndexedApp } from '@test/renderApp';

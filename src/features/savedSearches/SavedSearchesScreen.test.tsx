@@ -1,5 +1,3 @@
-import '@test/setupGestureLists';
-
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderIndexedApp } from '@test/renderApp';
