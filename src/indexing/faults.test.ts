@@ -131,6 +131,18 @@ describe('a full disk', () => {
     expect(indexer.getStatus()).toMatchObject({ problem: null, fileCount: 4 });
   });
 
+  test('with no volume left, a sync after space is freed deletes the entries', async () => {
+    const indexer = await indexFiles(FILES);
+    indexer.services.databases.interceptCall = ({ databaseName, isWrite }) => {
+      if (isWrite && databaseName === 'index.db') throw new Error('database or disk is full');
+    };
+    await indexer.manager.removeVolume(indexer.getVolume().id);
+    indexer.services.databases.interceptCall = () => {};
+    await indexer.manager.syncVolumes();
+    expect(await indexer.listStoredPaths()).toEqual([]);
+    expect(indexer.getStatus().problem).toBeNull();
+  });
+
   test('a launch still loads the stored index', async () => {
     const indexer = await indexFiles(FILES);
     indexer.services.databases.isDiskFull = true;

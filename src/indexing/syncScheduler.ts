@@ -12,6 +12,7 @@ export class SyncScheduler {
   /** Cleared when the new index has held up, so that a failing device cannot cause a loop. */
   private hasClearedIndex = false;
   private recovery: Promise<void> | null = null;
+  private lastCompletion = Promise.resolve();
 
   constructor(private readonly context: IndexingContext) {}
 
@@ -27,7 +28,7 @@ export class SyncScheduler {
     for (const id of supersededIds) {
       if (!this.runningSyncs.has(id)) updateRuntime(this.context.state, id, { isSyncing: false });
     }
-    this.notifyIfIdle();
+    this.completeIfIdle();
   }
 
   /** Leaves running syncs alone. Starts nothing while the manager is stopped. */
@@ -43,7 +44,7 @@ export class SyncScheduler {
   /** Resolves once no sync is running and the snapshot is saved. */
   async waitUntilIdle(): Promise<void> {
     if (!this.isIdle()) await new Promise<void>((resolve) => this.idleListeners.push(resolve));
-    await this.context.writer.waitUntilIdle();
+    await this.lastCompletion;
   }
 
   async saveSnapshot(): Promise<void> {
@@ -85,7 +86,6 @@ export class SyncScheduler {
     updateRuntime(state, volume.id, { isSyncing: true });
     try {
       await syncVolume(this.context, volume, cancellation);
-      if (!cancellation.isCancelled) state.setState({ problem: null });
     } catch (error) {
       // The successor of a cancelled sync meets the same failure, if it still matters.
       if (!cancellation.isCancelled) this.handleFailure(error, volume.id);
@@ -93,13 +93,24 @@ export class SyncScheduler {
     if (cancellation.isCancelled) return;
     this.runningSyncs.delete(volume.id);
     updateRuntime(state, volume.id, { isSyncing: false });
-    if (this.isIdle()) await this.finishSyncs();
+    this.completeIfIdle();
   }
 
-  private async finishSyncs(): Promise<void> {
-    await this.saveSnapshot();
-    if (this.context.publisher.status.getState().problem === null && this.isIdle()) {
-      this.hasClearedIndex = false;
+  private completeIfIdle(): void {
+    if (this.context.state.getState().isStopped) this.notifyIfIdle();
+    else if (this.isIdle()) this.lastCompletion = this.completeSyncs();
+  }
+
+  /** Saving the snapshot also retries the deletions that failed, so it ends a general problem. */
+  private async completeSyncs(): Promise<void> {
+    const { state, writer, publisher } = this.context;
+    try {
+      await writer.saveSnapshot();
+      state.setState({ problem: null });
+      const isHealthy = this.isIdle() && publisher.status.getState().problem === null;
+      if (isHealthy) this.hasClearedIndex = false;
+    } catch (error) {
+      this.handleFailure(error);
     }
     this.notifyIfIdle();
   }
