@@ -1,5 +1,4 @@
 import type { Task } from '@/lib/task';
-import { isPlainText } from '@/query';
 
 import { Bitset, BLOCK_LENGTH } from './bitset';
 import { findCommonSubstrings } from './commonSubstrings';
@@ -59,9 +58,6 @@ export class SubstringIndex {
     selectRarestParts(substrings, text)
       .filter((part) => !heldText.includes(part.text))
       .forEach(({ rows }) => candidates.intersectWith(rows, blockCount));
-    if (isPlainText(heldText) && !isPlainText(text)) {
-      candidates.intersectWith(this.entries.nonPlainNameRows);
-    }
     // A name that contains a longer substring around `text` needs no scan.
     const longer = substrings.find((substring) => substring.text.includes(text));
     const certainRows = longer && candidates.createCopy().intersectWith(longer.rows);
