@@ -8,6 +8,7 @@ export class FakeIosFileAccess extends FakeFileAccess implements IosFileAccess {
 
   trashEntry = jest.fn(async (path: string) => this.removePath(path));
   downloadFile = jest.fn(async () => {});
+  isDataless = jest.fn(() => false);
   showPreview = jest.fn(async () => true);
   showOpenInMenu = jest.fn(async () => true);
   showShareSheet = jest.fn(async () => {});
