@@ -1,4 +1,4 @@
-import { joinPath } from '@/lib/path';
+import { getParentPath, joinPath } from '@/lib/path';
 
 /** A directory that the user has granted: an index root, or the destination of a copy or move. */
 export interface RootDirectory {
@@ -32,6 +32,10 @@ export function getChildLocation(
     relativePath: joinPath(parent.relativePath, child.name),
     documentId: child.documentId,
   };
+}
+
+export function getParentLocation({ root, relativePath }: FileLocation): FileLocation {
+  return { root, relativePath: getParentPath(relativePath) };
 }
 
 export function getCanonicalPath({ root, relativePath }: FileLocation): string {

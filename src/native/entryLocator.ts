@@ -1,5 +1,5 @@
-import { getBaseName, getParentPath } from '@/lib/path';
-import type { FileLocation } from '@/model/fileLocation';
+import { getBaseName } from '@/lib/path';
+import { getParentLocation, type FileLocation } from '@/model/fileLocation';
 import { FileSourceError } from '@/model/fileSourceError';
 import type { DirectoryListing, EntryStat } from '@/services';
 
@@ -9,10 +9,6 @@ import { toFileSourceError } from './nativeErrors';
 
 /** Returns null where the address needs a `documentId` that `location` lacks. */
 export type AddressGetter = (location: FileLocation) => string | null;
-
-export function getParentLocation({ root, relativePath }: FileLocation): FileLocation {
-  return { root, relativePath: getParentPath(relativePath) };
-}
 
 export function parseEntry(entryJson: string): EntryStat {
   return JSON.parse(entryJson) as EntryStat;

@@ -1,9 +1,14 @@
-import { getChildLocation, type FileLocation, type RootDirectory } from '@/model/fileLocation';
+import {
+  getChildLocation,
+  getParentLocation,
+  type FileLocation,
+  type RootDirectory,
+} from '@/model/fileLocation';
 import { FileSourceError, type FileSourceErrorCode } from '@/model/fileSourceError';
 import type { FileSource, NewEntryTarget } from '@/services';
 
 import type { CommonFileAccess } from '../../modules/file-access/FileAccessModule';
-import { getParentLocation, parseEntry, type EntryLocator } from './entryLocator';
+import { parseEntry, type EntryLocator } from './entryLocator';
 import { getNativeErrorCode, toFileSourceError } from './nativeErrors';
 
 /** What differs between the platforms. Its calls may reject with native errors. */

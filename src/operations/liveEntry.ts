@@ -1,7 +1,7 @@
 import type { CancellationToken } from '@/lib/cancellation';
-import { getBaseName, getParentPath } from '@/lib/path';
+import { getBaseName } from '@/lib/path';
 import type { FileEntry } from '@/model/fileEntry';
-import { getChildLocation, type FileLocation } from '@/model/fileLocation';
+import { getChildLocation, getParentLocation, type FileLocation } from '@/model/fileLocation';
 import type { EntryStat, FileSource } from '@/services';
 
 import type { OperationContext } from './context';
@@ -18,10 +18,6 @@ import {
 export interface LiveEntry {
   location: FileLocation;
   stat: EntryStat;
-}
-
-export function getParentLocation({ root, relativePath }: FileLocation): FileLocation {
-  return { root, relativePath: getParentPath(relativePath) };
 }
 
 function getPlaceholderLocation(location: FileLocation): FileLocation {

@@ -1,5 +1,5 @@
 import { CancellationSource } from '@/lib/cancellation';
-import { getChildLocation, type FileLocation } from '@/model/fileLocation';
+import { getChildLocation, getParentLocation, type FileLocation } from '@/model/fileLocation';
 import type { FileSource, TrashOutcome } from '@/services';
 
 import { runBatch, type BatchItem } from './batch';
@@ -10,7 +10,7 @@ import {
   removeEmptyDirectory,
   type DirectoryTree,
 } from './directoryTree';
-import { getParentLocation, verifyEntry } from './liveEntry';
+import { verifyEntry } from './liveEntry';
 import { assertRootAvailable, getFailureReason, OperationError } from './operationError';
 import type { RemovalPlan, RemovalTarget } from './removalPlan';
 import type { BatchControl, BatchResult } from './types';

@@ -1,11 +1,11 @@
 import type { CancellationToken } from '@/lib/cancellation';
 import type { FileEntry } from '@/model/fileEntry';
-import { getChildLocation } from '@/model/fileLocation';
+import { getChildLocation, getParentLocation } from '@/model/fileLocation';
 import type { EntryStat } from '@/services';
 
 import type { OperationContext } from './context';
 import { createNumberedName, findNameProblem, getConflictKey, type NameProblem } from './fileName';
-import { getParentLocation, prepareEntry } from './liveEntry';
+import { prepareEntry } from './liveEntry';
 import {
   diagnoseFailure,
   getFailureReason,

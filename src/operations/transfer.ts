@@ -1,12 +1,17 @@
 import { getRelativePath } from '@/lib/path';
 import type { FileEntry } from '@/model/fileEntry';
-import { getCanonicalPath, getChildLocation, type FileLocation } from '@/model/fileLocation';
+import {
+  getCanonicalPath,
+  getChildLocation,
+  getParentLocation,
+  type FileLocation,
+} from '@/model/fileLocation';
 import type { EntryStat } from '@/services';
 
 import { runBatch } from './batch';
 import type { OperationContext } from './context';
 import { countDescendants, readDirectoryTree } from './directoryTree';
-import { getParentLocation, prepareEntry } from './liveEntry';
+import { prepareEntry } from './liveEntry';
 import { OperationError } from './operationError';
 import { omitNestedEntries } from './selection';
 import { readTargetDirectory, type TargetDirectory } from './targetDirectory';

@@ -2,10 +2,9 @@ import { startActivityAsync, type IntentLauncherParams } from 'expo-intent-launc
 import { PermissionsAndroid, type Permission } from 'react-native';
 
 import type { FileEntry } from '@/model/fileEntry';
-import { getFileSystemPath, type FileLocation } from '@/model/fileLocation';
+import { getFileSystemPath, getParentLocation, type FileLocation } from '@/model/fileLocation';
 import type { AppLifecycle, FileLauncher, LaunchOutcome, Sharing } from '@/services';
 
-import { getParentLocation } from '../entryLocator';
 import { getErrorMessage } from '../nativeErrors';
 import type { AndroidContext } from './androidContext';
 

@@ -1,11 +1,10 @@
 import { Linking } from 'react-native';
 
 import type { FileEntry } from '@/model/fileEntry';
-import type { FileLocation } from '@/model/fileLocation';
+import { getParentLocation, type FileLocation } from '@/model/fileLocation';
 import type { FileLauncher, LaunchOutcome } from '@/services';
 
 import type { IosFileAccess } from '../../../modules/file-access/FileAccessModule';
-import { getParentLocation } from '../entryLocator';
 import { encodePath } from '../fileUri';
 import { getIosPath } from './bookmarkRoots';
 
