@@ -4,6 +4,7 @@ import { parsePlaceholderName } from '@/model/placeholder';
 import type { DirectoryListing, EntryStat } from '@/services';
 
 import type { IndexRules } from './indexRules';
+import { SegmentedMap } from './segmentedMap';
 
 /** A few milliseconds of work on Hermes. */
 export const ENTRIES_PER_YIELD = 1000;
@@ -95,10 +96,10 @@ export function* diffDirectory(request: DiffRequest): Task<DiffResult> {
   const unchangedDirectories: IndexedEntry[] = [];
 
   // Null marks a name that the listing has given, so a repeated name is indexed once.
-  const unlistedEntries = new Map<string, IndexedEntry | null>();
+  const unlistedEntries = new SegmentedMap<IndexedEntry | null>();
   for (let i = 0; i < indexedEntries.length; i++) {
     if (i % ENTRIES_PER_YIELD === 0) yield;
-    unlistedEntries.set(indexedEntries[i]!.name, indexedEntries[i]!);
+    unlistedEntries.setValue(indexedEntries[i]!.name, indexedEntries[i]!);
   }
 
   const listedEntries = yield* listIncludedEntries(request);
@@ -106,9 +107,9 @@ export function* diffDirectory(request: DiffRequest): Task<DiffResult> {
   for (let i = 0; i < listedEntries.length; i++) {
     if (i % ENTRIES_PER_YIELD === 0) yield;
     const entry = listedEntries[i]!;
-    const indexedEntry = unlistedEntries.get(entry.name);
+    const indexedEntry = unlistedEntries.getValue(entry.name);
     if (indexedEntry === null) continue;
-    unlistedEntries.set(entry.name, null);
+    unlistedEntries.setValue(entry.name, null);
     if (indexedEntry === undefined) {
       if (isPathSegment(entry.name)) addedEntries.push(entry);
       continue;
@@ -125,7 +126,7 @@ export function* diffDirectory(request: DiffRequest): Task<DiffResult> {
     for (let i = 0; i < indexedEntries.length; i++) {
       if (i % ENTRIES_PER_YIELD === 0) yield;
       const { name } = indexedEntries[i]!;
-      if (unlistedEntries.get(name) !== null) removedNames.push(name);
+      if (unlistedEntries.getValue(name) !== null) removedNames.push(name);
     }
   }
   return {
