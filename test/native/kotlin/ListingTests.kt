@@ -1,9 +1,16 @@
 import app.filespot.fileaccess.core.EntryStat
+import app.filespot.fileaccess.core.EntryStore
 import app.filespot.fileaccess.core.LISTING_CHUNK_SIZE
+import app.filespot.fileaccess.core.Listing
 import app.filespot.fileaccess.core.PathStore
 import app.filespot.fileaccess.core.listDirectoryChunks
 import app.filespot.fileaccess.core.toJson
 import java.nio.file.Files
+
+/** Lists every address as empty, as a document provider does when it cannot read one. */
+private object EmptyListingStore : EntryStore by PathStore {
+  override fun listDirectory(address: String) = Listing(emptyList(), isComplete = true)
+}
 
 fun runListingTests() {
   runTest("a file lists with its name, size and modification time") { directory ->
@@ -31,6 +38,14 @@ fun runListingTests() {
   runTest("a missing directory gives one incomplete chunk with ENOENT") { directory ->
     val expected = """{"directoryIndex":0,"isComplete":false,"errorCode":"ENOENT","children":[]}"""
     assertEquals(listOf(expected), PathStore.listDirectoryChunks("$directory/absent", 0))
+  }
+
+  for ((name, errorCode) in mapOf("absent" to "ENOENT", "a.txt" to "ENOTDIR")) {
+    runTest("an empty listing of $name gives an incomplete chunk with $errorCode") { directory ->
+      directory.writeChild("a.txt")
+      val expected = """{"directoryIndex":0,"isComplete":false,"errorCode":"$errorCode","children":[]}"""
+      assertEquals(listOf(expected), EmptyListingStore.listDirectoryChunks("$directory/$name", 0))
+    }
   }
 
   runTest("listing a file fails with ENOTDIR") { directory ->
