@@ -1,19 +1,24 @@
 import { createAndroidDevice, createEntry } from '@test/native/devices';
 import { PRIMARY_PATH } from '@test/native/fakeAndroidFileAccess';
 import { startActivityAsync } from 'expo-intent-launcher';
-import { PermissionsAndroid } from 'react-native';
+import { PermissionsAndroid, ToastAndroid } from 'react-native';
 
 import { createFileLauncher, createShareFiles } from './handoff';
 
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
+jest.mock('react-native/Libraries/Components/ToastAndroid/ToastAndroid', () => ({
+  default: { show: jest.fn() },
+}));
 jest.spyOn(PermissionsAndroid, 'request');
 
 const VIEW_ACTION = 'android.intent.action.VIEW';
+const DIRECTORY_TYPE = 'vnd.android.document/directory';
 
 let device, fileAccess, launcher, root, lifecycleListeners;
 
 beforeEach(() => {
   startActivityAsync.mockReset().mockResolvedValue({ resultCode: 0 });
+  ToastAndroid.show.mockClear();
   device = createAndroidDevice();
   ({ fileAccess } = device);
   root = device.grantAllFiles();
@@ -49,22 +54,40 @@ describe('openEntry', () => {
     expect(await launcher.openEntry(createEntry(root, 'a.pdf'))).toBe('noApp');
   });
 
+  test('an APK opens its directory in the file browser, with a toast on how to install', async () => {
+    await launcher.openEntry(createEntry(root, 'Download/notes.apk'));
+    expect(startActivityAsync.mock.calls).toEqual([
+      [VIEW_ACTION, { data: expect.stringMatching(/primary%3ADownload$/), type: DIRECTORY_TYPE }],
+    ]);
+    expect(ToastAndroid.show.mock.calls[0][0]).toBe('To install it, tap notes.apk here');
+  });
+
+  test('an APK without a file browser gives noApp and no toast', async () => {
+    startActivityAsync.mockRejectedValue(new Error('android.content.ActivityNotFoundException'));
+    expect(await launcher.openEntry(createEntry(root, 'notes.apk'))).toBe('noApp');
+    expect(ToastAndroid.show).not.toHaveBeenCalled();
+  });
+
   test('any other failure rejects', async () => {
     startActivityAsync.mockRejectedValue(new Error('SecurityException'));
     await expect(launcher.openEntry(createEntry(root, 'a.pdf'))).rejects.toThrow('Security');
   });
 });
 
-test('openEntryWithChooser offers every app for an unknown type', async () => {
-  await launcher.openEntryWithChooser(createEntry(root, 'a.xyz'));
-  expect(fileAccess.showOpenChooser).toHaveBeenCalledWith(`${PRIMARY_PATH}/a.xyz`, '*/*');
+test.each([
+  ['a.pdf', 'application/pdf'],
+  ['a.xyz', '*/*'],
+  ['a.apk', 'application/zip'],
+])('openEntryWithChooser offers %s as %s', async (name, mimeType) => {
+  await launcher.openEntryWithChooser(createEntry(root, name));
+  expect(fileAccess.showOpenChooser).toHaveBeenCalledWith(`${PRIMARY_PATH}/${name}`, mimeType);
 });
 
 test("showInFileBrowser views the parent's document URI without a grant", async () => {
   await launcher.showInFileBrowser(createEntry(root, 'Docs/Tax/a.pdf'));
   expect(startActivityAsync).toHaveBeenCalledWith(VIEW_ACTION, {
     data: 'content://com.android.externalstorage.documents/document/primary%3ADocs%2FTax',
-    type: 'vnd.android.document/directory',
+    type: DIRECTORY_TYPE,
   });
 });
 

@@ -1,5 +1,5 @@
 import { startActivityAsync, type IntentLauncherParams } from 'expo-intent-launcher';
-import { PermissionsAndroid, type Permission } from 'react-native';
+import { PermissionsAndroid, ToastAndroid, type Permission } from 'react-native';
 
 import type { FileEntry } from '@/model/fileEntry';
 import { getFileSystemPath, getParentLocation, type FileLocation } from '@/model/fileLocation';
@@ -10,11 +10,19 @@ import type { AndroidContext } from './androidContext';
 
 const DIRECTORY_MIME_TYPE = 'vnd.android.document/directory';
 const UNKNOWN_MIME_TYPE = 'application/octet-stream';
+const APK_MIME_TYPE = 'application/vnd.android.package-archive';
 const ANY_MIME_TYPE = '*/*';
 /** `FLAG_GRANT_READ_URI_PERMISSION | FLAG_GRANT_WRITE_URI_PERMISSION`, so an editor can save. */
 const GRANT_READ_WRITE_FLAGS = 0x1 | 0x2;
 /** React Native's type lists only the system's permissions. */
 const TERMUX_PERMISSION = 'com.termux.permission.RUN_COMMAND' as Permission;
+
+/** The types under which the chooser offers a file, where its own type would be of no use. */
+const CHOOSER_TYPE_BY_MIME_TYPE = new Map([
+  [UNKNOWN_MIME_TYPE, ANY_MIME_TYPE],
+  // An APK is a ZIP archive. Its own type would offer the installer; see `showApkForInstall`.
+  [APK_MIME_TYPE, 'application/zip'],
+]);
 
 /** The narrowest type that covers all of `mimeTypes`. */
 function getCommonMimeType(mimeTypes: string[]): string {
@@ -62,11 +70,25 @@ export function createFileLauncher(
     return uri === null ? 'noApp' : startViewActivity({ data: uri, type: DIRECTORY_MIME_TYPE });
   }
 
+  /**
+   * The installer ignores an app without `REQUEST_INSTALL_PACKAGES`, which Google Play allows only
+   * where installing is a core purpose. A system toast stays visible over the file browser.
+   */
+  async function showApkForInstall(entry: FileEntry): Promise<LaunchOutcome> {
+    const outcome = await showDirectory(getParentLocation(entry));
+    if (outcome === 'launched') {
+      ToastAndroid.show(`To install it, tap ${entry.name} here`, ToastAndroid.LONG);
+    }
+    return outcome;
+  }
+
   async function openEntry(entry: FileEntry): Promise<LaunchOutcome> {
     if (entry.isDirectory) return showDirectory(entry);
+    const mimeType = fileAccess.getMimeType(entry.name);
+    if (mimeType === APK_MIME_TYPE) return showApkForInstall(entry);
     return startViewActivity({
       data: await fileAccess.getContentUri(await locator.resolveAddress(entry)),
-      type: fileAccess.getMimeType(entry.name),
+      type: mimeType,
       flags: GRANT_READ_WRITE_FLAGS,
     });
   }
@@ -79,7 +101,7 @@ export function createFileLauncher(
       const mimeType = fileAccess.getMimeType(entry.name);
       const isShown = await fileAccess.showOpenChooser(
         await locator.resolveAddress(entry),
-        mimeType === UNKNOWN_MIME_TYPE ? ANY_MIME_TYPE : mimeType,
+        CHOOSER_TYPE_BY_MIME_TYPE.get(mimeType) ?? mimeType,
       );
       return isShown ? 'launched' : 'noApp';
     },
