@@ -1,4 +1,5 @@
 import { getBaseName } from '@/lib/path';
+import { runTask } from '@/lib/task';
 import { getParentLocation, type FileLocation } from '@/model/fileLocation';
 import { FileSourceError } from '@/model/fileSourceError';
 import type { DirectoryListing, EntryStat } from '@/services';
@@ -19,6 +20,7 @@ export class EntryLocator {
   constructor(
     private readonly fileAccess: CommonFileAccess,
     private readonly getAddress: AddressGetter,
+    private readonly runParsingTask = runTask,
   ) {}
 
   /** Finds a missing `documentId` in the parent's listing. */
@@ -37,6 +39,7 @@ export class EntryLocator {
     const listings = await listAddresses(
       this.fileAccess,
       addresses.filter((address) => typeof address === 'string'),
+      this.runParsingTask,
     );
     let listingIndex = 0;
     return addresses.map((address) =>
@@ -50,8 +53,9 @@ export class EntryLocator {
   async findEntry(location: FileLocation): Promise<EntryStat | null> {
     const address = this.getAddress(location);
     if (address === null) return this.findInParent(location);
+    let stat: EntryStat;
     try {
-      return parseEntry(await this.fileAccess.statEntry(address));
+      stat = parseEntry(await this.fileAccess.statEntry(address));
     } catch (cause) {
       const error = toFileSourceError(cause);
       if (error.code === 'notFound') return null;
@@ -59,6 +63,12 @@ export class EntryLocator {
       if (location.relativePath !== '' && (await this.findInParent(location)) === null) return null;
       throw error;
     }
+    const { relativePath, documentId } = location;
+    const isFoundById = documentId !== undefined && relativePath !== '';
+    if (!isFoundById || stat.name === getBaseName(relativePath)) return stat;
+    // An opaque id can outlast a rename, and the document is then no longer at `relativePath`.
+    const child = await this.findInParent(location);
+    return child?.documentId === documentId ? child : null;
   }
 
   private async findInParent(location: FileLocation): Promise<EntryStat | null> {

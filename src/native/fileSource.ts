@@ -5,7 +5,7 @@ import {
   type RootDirectory,
 } from '@/model/fileLocation';
 import { FileSourceError, type FileSourceErrorCode } from '@/model/fileSourceError';
-import type { FileSource, NewEntryTarget } from '@/services';
+import type { EntryStat, FileSource, NewEntryTarget } from '@/services';
 
 import type { CommonFileAccess } from '../../modules/file-access/FileAccessModule';
 import { parseEntry, type EntryLocator } from './entryLocator';
@@ -73,6 +73,28 @@ export function createFileSource(
     }
   }
 
+  /**
+   * Runs `rename`, whose `target` was just found free. Android 9's storage provider throws after
+   * it has renamed a document, so an unexplained failure is checked against the two names.
+   */
+  async function runRename(
+    source: FileLocation,
+    target: NewEntryTarget,
+    rename: () => Promise<string>,
+  ): Promise<EntryStat> {
+    try {
+      return parseEntry(await rename());
+    } catch (error) {
+      const isSourceGone =
+        getNativeErrorCode(error) === 'EIO' && (await locator.findEntry(source)) === null;
+      const stat = isSourceGone
+        ? await locator.findEntry(getChildLocation(target.parent, target))
+        : null;
+      if (stat === null) throw error;
+      return stat;
+    }
+  }
+
   return {
     checkAccess,
 
@@ -125,9 +147,10 @@ export function createFileSource(
 
     renameEntry: (location, name) =>
       runCall({ locations: [location], newName: name }, async () => {
-        await assertNameIsFree({ parent: getParentLocation(location), name });
+        const target = { parent: getParentLocation(location), name };
+        await assertNameIsFree(target);
         const address = await locator.resolveAddress(location);
-        return parseEntry(await fileAccess.renameEntry(address, name));
+        return runRename(location, target, () => fileAccess.renameEntry(address, name));
       }),
 
     removeEntry: (location) =>

@@ -59,8 +59,9 @@ function* readListings(fileAccess: CommonFileAccess, listingId: number): Task<Di
 export async function listAddresses(
   fileAccess: CommonFileAccess,
   addresses: string[],
+  runParsingTask = runTask,
 ): Promise<DirectoryListing[]> {
   const listingId = nextListingId++;
   await fileAccess.listDirectories(listingId, addresses);
-  return runTask(readListings(fileAccess, listingId));
+  return runParsingTask(readListings(fileAccess, listingId));
 }

@@ -7,11 +7,12 @@ import { createPathRoot } from '@/native/android/storageLayout';
 import { createDirectoryPicker } from '@/native/ios/bookmarkRoots';
 import { createIosFileSource } from '@/native/ios/iosFileSource';
 
+import { FakeAppLifecycle } from '../fakes/fakeSystem';
 import {
   FakeAndroidFileAccess,
+  getOpaqueTreeUri,
   getStorageTreeUri,
   OPAQUE_PATH,
-  OPAQUE_TREE_URI,
   PRIMARY_PATH,
 } from './fakeAndroidFileAccess';
 import type { FakeFileAccess } from './fakeFileAccess';
@@ -24,7 +25,8 @@ afterEach(() => fakesToRemove.splice(0).forEach((fileAccess) => fileAccess.remov
 export function createAndroidDevice() {
   const fileAccess = new FakeAndroidFileAccess();
   fakesToRemove.push(fileAccess);
-  const context = createAndroidContext(fileAccess);
+  const appLifecycle = new FakeAppLifecycle();
+  const context = createAndroidContext(fileAccess, appLifecycle);
 
   function grantTreeUri(treeUri: string, devicePath?: string) {
     const root = context.layout.createTreeRoot(treeUri, 'Root');
@@ -35,10 +37,12 @@ export function createAndroidDevice() {
 
   return {
     fileAccess,
+    appLifecycle,
     context,
     fileSource: createAndroidFileSource(context),
     grantTree: (treeId: string) => grantTreeUri(getStorageTreeUri(treeId)),
-    grantOpaqueTree: () => grantTreeUri(OPAQUE_TREE_URI, OPAQUE_PATH),
+    grantOpaqueTree: (devicePath = OPAQUE_PATH) =>
+      grantTreeUri(getOpaqueTreeUri(devicePath), devicePath),
     grantAllFiles() {
       fileAccess.isAllFilesAccessGranted = true;
       fileAccess.addDirectory(PRIMARY_PATH);

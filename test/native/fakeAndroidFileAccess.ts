@@ -17,6 +17,7 @@ const MIME_TYPES: Record<string, string> = {
   '.jpg': 'image/jpeg',
   '.png': 'image/png',
   '.mp4': 'video/mp4',
+  '.apk': 'application/vnd.android.package-archive',
   '.pdf': 'application/pdf',
 };
 
@@ -26,7 +27,9 @@ export function getStorageTreeUri(treeId: string): string {
   return `content://${EXTERNAL_STORAGE_AUTHORITY}/tree/${encodeURIComponent(treeId)}`;
 }
 
-export const OPAQUE_TREE_URI = `content://org.example.cloud/tree/${encodeOpaqueId(OPAQUE_PATH)}`;
+export function getOpaqueTreeUri(devicePath: string): string {
+  return `content://org.example.cloud/tree/${encodeOpaqueId(devicePath)}`;
+}
 
 export class FakeAndroidFileAccess extends FakeFileAccess implements AndroidFileAccess {
   isAllFilesAccessGranted = false;

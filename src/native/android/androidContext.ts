@@ -1,6 +1,9 @@
+import type { AppLifecycle } from '@/services';
+
 import type { AndroidFileAccess } from '../../../modules/file-access/FileAccessModule';
 import { EntryLocator } from '../entryLocator';
 import { getAndroidAddress, normalizeTreeUri, StorageLayout } from './storageLayout';
+import { createTaskRunner } from './taskRunner';
 
 /** What the Android adapters share. */
 export interface AndroidContext {
@@ -9,11 +12,14 @@ export interface AndroidContext {
   locator: EntryLocator;
 }
 
-export function createAndroidContext(fileAccess: AndroidFileAccess): AndroidContext {
+export function createAndroidContext(
+  fileAccess: AndroidFileAccess,
+  appLifecycle: AppLifecycle,
+): AndroidContext {
   return {
     fileAccess,
     layout: new StorageLayout(fileAccess.getPrimaryStoragePath()),
-    locator: new EntryLocator(fileAccess, getAndroidAddress),
+    locator: new EntryLocator(fileAccess, getAndroidAddress, createTaskRunner(appLifecycle)),
   };
 }
 

@@ -1,5 +1,5 @@
 import { createAndroidDevice } from '@test/native/devices';
-import { PRIMARY_PATH } from '@test/native/fakeAndroidFileAccess';
+import { OPAQUE_PATH, PRIMARY_PATH } from '@test/native/fakeAndroidFileAccess';
 import { createNativeError } from '@test/native/fakeFileAccess';
 
 const VOLUME = { uuid: '1A2B-3C4D', label: 'USB drive', path: null };
@@ -38,6 +38,43 @@ test('a failure on a volume that was just unplugged rejects with unmounted', asy
   await expect(device.fileSource.removeEntry(location)).rejects.toMatchObject({
     code: 'unmounted',
   });
+});
+
+test('statEntry of a document whose id outlasted a rename gives null', async () => {
+  device.fileAccess.writeFile(`${OPAQUE_PATH}/new.txt`);
+  const root = device.grantOpaqueTree();
+  const { documentId } = await device.fileSource.statEntry({ root, relativePath: 'new.txt' });
+  const location = { root, relativePath: 'old.txt', documentId };
+  expect(await device.fileSource.statEntry(location)).toBeNull();
+});
+
+describe('renameEntry on a provider that throws', () => {
+  function renameFile(changeFiles) {
+    jest.spyOn(device.fileAccess, 'renameEntry').mockImplementation(async () => {
+      changeFiles(device.fileAccess);
+      throw createNativeError('EIO');
+    });
+    const location = { root: device.grantTree('primary:'), relativePath: 'a.txt' };
+    return device.fileSource.renameEntry(location, 'b.txt');
+  }
+
+  const addTarget = (fileAccess) => fileAccess.writeFile(`${PRIMARY_PATH}/b.txt`, 'first');
+  const removeSource = (fileAccess) => fileAccess.removePath(`${PRIMARY_PATH}/a.txt`);
+
+  test('after the rename gives the renamed entry', async () => {
+    const stat = await renameFile((fileAccess) => {
+      addTarget(fileAccess);
+      removeSource(fileAccess);
+    });
+    expect(stat).toMatchObject({ name: 'b.txt', size: 5 });
+  });
+
+  test.each([
+    ['both names', addTarget],
+    ['neither name', removeSource],
+  ])('with %s present rejects with ioError', (_state, changeFiles) =>
+    expect(renameFile(changeFiles)).rejects.toMatchObject({ code: 'ioError' }),
+  );
 });
 
 describe('moveEntry', () => {

@@ -17,7 +17,7 @@ import {
 import { getAndroidAddress } from './storageLayout';
 
 export function createAndroidServices(fileAccess: AndroidFileAccess): PlatformServices {
-  const context = createAndroidContext(fileAccess);
+  const context = createAndroidContext(fileAccess, appLifecycle);
   return {
     capabilities: {
       hasAllFilesAccess: true,
