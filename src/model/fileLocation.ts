@@ -8,7 +8,8 @@ export interface RootDirectory {
   name: string;
   /**
    * A `/`-separated path that is equal for one directory however it was granted, and that starts
-   * with the canonical path of each ancestor.
+   * with the canonical path of each ancestor. A provider with opaque document ids reveals no
+   * ancestor of a root, so two of its roots can be nested while their canonical paths are not.
    */
   canonicalPath: string;
   /** Null where the provider exposes no file system path. */
@@ -44,4 +45,10 @@ export function getCanonicalPath({ root, relativePath }: FileLocation): string {
 
 export function getFileSystemPath({ root, relativePath }: FileLocation): string | null {
   return root.fileSystemPath === null ? null : joinPath(root.fileSystemPath, relativePath);
+}
+
+/** A `documentId` is unique only within its provider, which is the authority of the root's URI. */
+export function isSameProvider(left: RootDirectory, right: RootDirectory): boolean {
+  const getAuthority = ({ uri }: RootDirectory) => uri.split('/')[2];
+  return getAuthority(left) === getAuthority(right);
 }

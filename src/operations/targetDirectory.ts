@@ -1,5 +1,5 @@
 import type { Task } from '@/lib/task';
-import type { FileLocation } from '@/model/fileLocation';
+import { isSameProvider, type FileLocation } from '@/model/fileLocation';
 import { parsePlaceholderName } from '@/model/placeholder';
 import type { EntryStat, NewEntryTarget } from '@/services';
 
@@ -15,6 +15,7 @@ const NAMES_PER_STEP = 200;
 export class TargetDirectory {
   readonly location: FileLocation;
   private readonly takenKeys = new Set<string>();
+  private readonly documentIds = new Set<string>();
   /** Where numbering continues, so that n entries of one name cost O(n) and not O(n²). */
   private readonly nextNumbers = new Map<string, number>();
 
@@ -22,9 +23,10 @@ export class TargetDirectory {
     this.location = location;
   }
 
-  *addNames(children: readonly EntryStat[]): Task<void> {
+  *addChildren(children: readonly EntryStat[]): Task<void> {
     for (let index = 0; index < children.length; index++) {
-      const { name } = children[index]!;
+      const { name, documentId } = children[index]!;
+      if (documentId !== undefined) this.documentIds.add(documentId);
       this.takenKeys.add(getConflictKey(parsePlaceholderName(name) ?? name));
       if (index % NAMES_PER_STEP === 0) yield;
     }
@@ -32,6 +34,12 @@ export class TargetDirectory {
 
   hasName(name: string): boolean {
     return this.takenKeys.has(getConflictKey(name));
+  }
+
+  /** Whether the listing held that document, through whichever root it is reached. */
+  hasDocument({ root, documentId }: FileLocation): boolean {
+    const hasId = documentId !== undefined && this.documentIds.has(documentId);
+    return hasId && isSameProvider(root, this.location.root);
   }
 
   /**
@@ -81,6 +89,6 @@ export async function readTargetDirectory(
   }
   const directory = new TargetDirectory(location);
   const children = listing.children.filter(({ name }) => name !== ignoredName);
-  await timeSlicer.runTask(directory.addNames(children));
+  await timeSlicer.runTask(directory.addChildren(children));
   return directory;
 }

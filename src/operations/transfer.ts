@@ -10,6 +10,7 @@ import type { EntryStat } from '@/services';
 
 import { runBatch } from './batch';
 import type { OperationContext } from './context';
+import { assertDestinationOutsideTree } from './destinationCheck';
 import { countDescendants, readDirectoryTree } from './directoryTree';
 import { prepareEntry } from './liveEntry';
 import { OperationError } from './operationError';
@@ -51,6 +52,7 @@ async function transferEntry(
   const tree = entry.isDirectory
     ? await readDirectoryTree(fileSource, source.location, cancellation)
     : null;
+  if (tree !== null) await assertDestinationOutsideTree(fileSource, destination.location, tree);
   let created: EntryStat | null = null;
   let isSourceRemoved = false;
 
@@ -114,7 +116,9 @@ export async function transferEntries(
         return;
       }
       targetDirectory ??= readTargetDirectory(context, destination);
-      await transferEntry({ context, mode, item }, await targetDirectory, reportCreated);
+      const directory = await targetDirectory;
+      if (mode === 'move' && directory.hasDocument(entry)) unchangedCount++;
+      else await transferEntry({ context, mode, item }, directory, reportCreated);
     },
   );
   return { ...result, unchangedCount, isOutsideIndex };
