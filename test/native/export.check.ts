@@ -5,12 +5,6 @@ import { before, describe, test } from 'node:test';
 import { listFiles, readText } from './nativeSources';
 import { createTemporaryDirectory, runCommand } from './runCommand';
 
-const EXPECTED_FONTS = {
-  // expo-router imports Material Symbols for its native tabs, whether or not an app uses them.
-  android: ['Ionicons', 'MaterialSymbols_400Regular'],
-  ios: ['Ionicons'],
-};
-
 const outputDirectory = createTemporaryDirectory();
 
 /** The bundled files, relative to the project, from the bundle's source map. */
@@ -53,8 +47,8 @@ for (const platform of ['android', 'ios']) {
       assert.deepEqual(unexpectedSources, []);
     });
 
-    test('its only fonts are icon fonts, since DM Sans is embedded natively', () => {
-      assert.deepEqual(listBundledFonts(platform).sort(), EXPECTED_FONTS[platform]);
+    test('its only font is Ionicons, since DM Sans is embedded natively', () => {
+      assert.deepEqual(listBundledFonts(platform), ['Ionicons']);
     });
   });
 }
