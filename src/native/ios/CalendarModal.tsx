@@ -1,6 +1,14 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { Button, Modal, PlatformColor, Pressable, StyleSheet, View } from 'react-native';
+import {
+  Button,
+  Modal,
+  PlatformColor,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 
 import type { DatePickerProps } from '@/services';
 
@@ -24,13 +32,16 @@ export function CalendarModal({ initialDate, onClose }: DatePickerProps) {
             { backgroundColor: PlatformColor('secondarySystemGroupedBackground') },
           ]}
         >
-          <DateTimePicker
-            testID="calendar"
-            mode="date"
-            display="inline"
-            value={date}
-            onValueChange={(_event, nextDate) => setDate(nextDate)}
-          />
+          {/* In landscape, a phone is lower than the calendar with its buttons. */}
+          <ScrollView alwaysBounceVertical={false} style={styles.calendar}>
+            <DateTimePicker
+              testID="calendar"
+              mode="date"
+              display="inline"
+              value={date}
+              onValueChange={(_event, nextDate) => setDate(nextDate)}
+            />
+          </ScrollView>
           <View style={styles.buttons}>
             <Button title="Cancel" onPress={cancelPicking} />
             <Button title="Done" onPress={() => onClose(date)} />
@@ -48,6 +59,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: 'rgba(0, 0, 0, 0.4)',
   },
-  card: { borderRadius: 20, padding: 8 },
+  card: { maxHeight: '90%', borderRadius: 20, padding: 8 },
+  calendar: { flexGrow: 0 },
   buttons: { flexDirection: 'row', justifyContent: 'space-between', padding: 4 },
 });

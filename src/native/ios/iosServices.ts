@@ -25,6 +25,13 @@ const ABSENT_SERVICES = {
 
 export function createIosServices(fileAccess: IosFileAccess): PlatformServices {
   const getPath = (location: FileLocation) => getIosPath(fileAccess, location);
+
+  /** A thumbnail or a drag of a dataless file would start its download. */
+  function getLocalContentPath(location: FileLocation): string | null {
+    const path = getPath(location);
+    return fileAccess.isDataless(path) ? null : path;
+  }
+
   return {
     ...ABSENT_SERVICES,
     capabilities: {
@@ -40,7 +47,7 @@ export function createIosServices(fileAccess: IosFileAccess): PlatformServices {
     directoryPicker: createDirectoryPicker(fileAccess),
     fileLauncher: createFileLauncher(fileAccess),
     shareFiles: (entries) => fileAccess.showShareSheet(entries.map(getPath)),
-    getAddress: getPath,
+    getAddress: getLocalContentPath,
     thumbnailKinds: ['image'],
     DatePicker: CalendarModal,
   };
