@@ -1,16 +1,30 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { Stack, type ErrorBoundaryProps } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider, type ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { useMemo } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { useContainer, useOverlays } from '@/state';
-import { PaletteScope } from '@/theme';
-import { CrashScreen, ToastHost } from '@/ui';
+import { PaletteScope, usePalette } from '@/theme';
+import { CrashScreen, SheetHost, ToastHost } from '@/ui';
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
   const container = useContainer();
   return <CrashScreen onRetry={() => void container.start().then(retry)} />;
+}
+
+/** The navigators draw their theme's background behind a transition and a tab's first frame. */
+function RootStack() {
+  const { page } = usePalette();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
+    [page],
+  );
+  return (
+    <ThemeProvider value={theme}>
+      <Stack screenOptions={{ headerShown: false }} />
+    </ThemeProvider>
+  );
 }
 
 export default function RootLayout() {
@@ -22,9 +36,9 @@ export default function RootLayout() {
       <KeyboardProvider>
         <PaletteScope>
           <StatusBar style="auto" />
-          <BottomSheetModalProvider>
-            <Stack screenOptions={{ headerShown: false }} />
-          </BottomSheetModalProvider>
+          <SheetHost>
+            <RootStack />
+          </SheetHost>
           <ToastHost />
         </PaletteScope>
       </KeyboardProvider>

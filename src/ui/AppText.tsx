@@ -28,11 +28,14 @@ export function AppText({
   weight,
   isMonospace = false,
   style,
+  'aria-live': liveMode,
   ...textProps
 }: AppTextProps) {
   const palette = usePalette();
   return (
     <Text
+      // Unlike `View`, `Text` does not translate `aria-live` to the native prop.
+      accessibilityLiveRegion={liveMode === 'off' ? 'none' : liveMode}
       {...textProps}
       style={[
         TEXT_STYLES[size],

@@ -34,7 +34,7 @@ interface FileTileProps {
   extension?: string;
   size?: number;
   thumbnailUri?: string | null;
-  /** Part of the thumbnail's cache key, so that an edited file is drawn again. */
+  /** Part of the thumbnail's cache key, so that iOS draws an edited file again. */
   modifiedAt?: number;
 }
 
@@ -76,6 +76,8 @@ export function FileTile({
           recyclingKey={cacheKey}
           cachePolicy="memory"
           autoplay={false}
+          // Without it, iOS decodes and caches each photo at its full resolution.
+          enforceEarlyResizing
           style={StyleSheet.absoluteFill}
         />
       ) : null}

@@ -5,11 +5,14 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CORNER_RADII, PAGE_MARGIN, usePalette } from '@/theme';
+import { PAGE_MARGIN } from '@/theme';
 
+import { overlayStyles } from './overlayStyles';
+import { SheetBackground, SheetHandle } from './SheetChrome';
+import { SheetContainer } from './SheetHost';
 import { useBackButton } from './useBackButton';
 
 const MAX_HEIGHT_RATIO = 0.85;
@@ -45,7 +48,6 @@ export function ModalSheet({ isOpen, children, ...sheetProps }: ModalSheetProps)
 }
 
 function PresentedSheet({ isOpen, onClose, isDismissible = true, children }: ModalSheetProps) {
-  const palette = usePalette();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -65,9 +67,11 @@ function PresentedSheet({ isOpen, onClose, isDismissible = true, children }: Mod
     };
   }, [isOpen]);
 
-  useBackButton(isOpen, () => {
+  function requestClose(): void {
     if (isDismissible) onClose();
-  });
+  }
+
+  useBackButton(isOpen, requestClose);
 
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;
@@ -77,14 +81,21 @@ function PresentedSheet({ isOpen, onClose, isDismissible = true, children }: Mod
 
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (
-      <BottomSheetBackdrop
-        {...backdropProps}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        pressBehavior={isDismissible ? 'close' : 'none'}
-        accessibilityLabel="Close"
-      />
+      // A screen reader would activate it by a tap on its center, which may be a row of the sheet.
+      <View aria-hidden style={[StyleSheet.absoluteFill, overlayStyles.passThrough]}>
+        <BottomSheetBackdrop
+          {...backdropProps}
+          appearsOnIndex={0}
+          disappearsOnIndex={-1}
+          pressBehavior={isDismissible ? 'close' : 'none'}
+        />
+      </View>
     ),
+    [isDismissible],
+  );
+
+  const renderHandle = useCallback(
+    () => <SheetHandle isDismissible={isDismissible} />,
     [isDismissible],
   );
 
@@ -98,19 +109,18 @@ function PresentedSheet({ isOpen, onClose, isDismissible = true, children }: Mod
       keyboardBlurBehavior="restore"
       topInset={insets.top}
       maxDynamicContentSize={window.height * MAX_HEIGHT_RATIO}
+      containerComponent={SheetContainer}
       backdropComponent={renderBackdrop}
       style={{ marginHorizontal: Math.max(0, (window.width - MAX_WIDTH) / 2) }}
-      backgroundStyle={{
-        backgroundColor: palette.container,
-        borderTopLeftRadius: CORNER_RADII.modal,
-        borderTopRightRadius: CORNER_RADII.modal,
-        borderBottomLeftRadius: 0,
-        borderBottomRightRadius: 0,
-      }}
-      handleIndicatorStyle={{ backgroundColor: palette.outline, width: 36 }}
+      backgroundComponent={SheetBackground}
+      handleComponent={renderHandle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View aria-modal style={{ paddingBottom: insets.bottom + PAGE_MARGIN }}>
+        <View
+          collapsable={false}
+          onAccessibilityEscape={requestClose}
+          style={{ paddingBottom: insets.bottom + PAGE_MARGIN }}
+        >
           {children}
         </View>
       </BottomSheetScrollView>

@@ -7,6 +7,7 @@ import { ActionButton } from './ActionButton';
 import type { IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { TintedIcon } from './TintedIcon';
+import { useAnnouncement } from './useAnnouncement';
 
 interface PromptAction {
   label: string;
@@ -38,6 +39,7 @@ export function SheetPrompt({
   cancelLabel = 'Cancel',
   onCancel,
 }: SheetPromptProps) {
+  useAnnouncement(title);
   return (
     <View className="gap-4 px-5 pt-2">
       {icon && (
@@ -47,7 +49,7 @@ export function SheetPrompt({
           color={iconColor ?? (confirmAction?.isDestructive ? 'error' : 'primary')}
         />
       )}
-      <View className="gap-2" aria-live="polite">
+      <View className="gap-2">
         <AppText role="heading" size="title">
           {title}
         </AppText>

@@ -42,7 +42,7 @@ function ToastCard({ message, type = 'success', action }: ToastContent) {
         style={{ boxShadow: FLOATING_SHADOW }}
       >
         <AppIcon name={TOAST_ICONS[type]} size={20} color="onFill" />
-        <AppText size="label" color="onFill" numberOfLines={2} className="flex-1 py-3">
+        <AppText size="label" color="onFill" numberOfLines={5} className="flex-1 py-3">
           {message}
         </AppText>
         {action && (

@@ -67,7 +67,8 @@ function BarButton({ action, onPress }: { action: SelectionAction; onPress: () =
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.3}
-        style={{ letterSpacing: 0 }}
+        // A fixed line height does not shrink with the font, so iOS could find no size that fits.
+        style={{ letterSpacing: 0, lineHeight: undefined }}
       >
         {action.label}
       </AppText>

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import type { TextInputProps } from 'react-native';
 
 import { CancellationSource } from '@/lib/cancellation';
 import type { FileEntry } from '@/model/fileEntry';
@@ -21,15 +20,9 @@ export function RenamePrompt({ entry, runFlow, onEdit, onClose }: RenamePromptPr
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [cancellation] = useState(() => new CancellationSource());
-  // The stem starts selected, so that typing keeps the extension. The field then takes over.
-  const [selection, setSelection] = useState<TextInputProps['selection']>({
-    start: 0,
-    end: splitName(entry.name, entry.isDirectory).stem.length,
-  });
 
   function changeName(text: string): void {
     setName(text);
-    setSelection(undefined);
     setErrorMessage(null);
     onEdit();
   }
@@ -59,13 +52,13 @@ export function RenamePrompt({ entry, runFlow, onEdit, onClose }: RenamePromptPr
       <SheetTextField
         label="Name"
         value={name}
-        selection={selection}
+        // The stem starts selected, so that typing keeps the extension.
+        initialSelectionEnd={splitName(entry.name, entry.isDirectory).stem.length}
         errorMessage={errorMessage}
         autoCapitalize="none"
         autoCorrect={false}
         submitBehavior="submit"
         onChangeText={changeName}
-        onSelectionChange={() => setSelection(undefined)}
         onSubmitEditing={submitName}
       />
     </SheetPrompt>
