@@ -1,6 +1,6 @@
 import type { IndexedEntry } from '@/model/fileEntry';
 import { FILE_KINDS, getExtension, getFileKind, type FileKind } from '@/model/fileKind';
-import { foldText, isPlainText } from '@/query';
+import { foldText, isSimpleText } from '@/query';
 
 import { Bitset } from './bitset';
 import { NameColumn } from './nameColumn';
@@ -26,7 +26,7 @@ export class EntryTable {
   readonly extensions: string[] = [];
   rowsByKindId = FILE_KINDS.map(() => Bitset.createEmpty());
   placeholderRows = Bitset.createEmpty();
-  nonPlainNameRows = Bitset.createEmpty();
+  nonSimpleNameRows = Bitset.createEmpty();
   /** Sparse: most providers derive the id from the path. */
   documentIdsByRow: (string | null)[] = [];
   private readonly idsByExtension = new Map<string, number>();
@@ -38,7 +38,7 @@ export class EntryTable {
     const kindId = FILE_KINDS.indexOf(getFileKind(name, isDirectory));
     this.names.appendName(name);
     this.foldedNames.appendName(foldText(name));
-    if (!isPlainText(name)) this.nonPlainNameRows.addRow(row);
+    if (!isSimpleText(name)) this.nonSimpleNameRows.addRow(row);
     this.directoryIds[row] = directoryId;
     this.kindIds[row] = kindId;
     this.rowsByKindId[kindId]!.addRow(row);

@@ -77,15 +77,21 @@ export class IndexWriter {
 
   /** Returns false, and changes nothing, where a file would replace a directory or the reverse. */
   private upsertChild(directoryId: number, entry: IndexedEntry): boolean {
-    const { entries, orders } = this.state;
+    const { entries } = this.state;
     const row = this.findLiveChild(directoryId, entry.name);
     if (row === undefined) this.appendChild(directoryId, entry);
     else if (entries.isDirectoryRow(row) !== entry.isDirectory) return false;
-    else {
-      orders.repositionRow(row, () => entries.updateEntry(row, entry));
-      this.onChange();
-    }
+    else this.updateChild(row, entry);
     return true;
+  }
+
+  /** A rebuild updates every entry, and nearly all of them keep their positions. */
+  private updateChild(row: number, entry: IndexedEntry): void {
+    const { entries, orders } = this.state;
+    const { size, modifiedAt } = entries.getIndexedEntry(row);
+    if (size === entry.size && modifiedAt === entry.modifiedAt) entries.updateEntry(row, entry);
+    else orders.repositionRow(row, () => entries.updateEntry(row, entry));
+    this.onChange();
   }
 
   private appendChild(directoryId: number, entry: IndexedEntry): void {

@@ -33,11 +33,15 @@ export class OrderedRows {
   /** Returns the rows found so far, which start with the first `rowCount` of the set. */
   *findRows(rowCount: number): Task<readonly number[]> {
     const expectedCount = Math.min(rowCount, this.rowSet.count);
-    if (this.rows.length >= expectedCount) return this.rows;
-    if (this.markedRanks === undefined && !this.isScanCheaper(expectedCount - this.rows.length)) {
-      this.markedRanks = yield* this.markRanks();
+    for (let isFirstSlice = true; this.rows.length < expectedCount; isFirstSlice = false) {
+      if (!isFirstSlice) yield;
+      if (this.markedRanks === undefined && !this.isScanCheaper(expectedCount - this.rows.length)) {
+        this.markedRanks = yield* this.markRanks();
+      }
+      // A scan is judged again by the time that it has cost as much as marking.
+      const maxLength = this.markedRanks ? Infinity : this.rowSet.count * MARKING_COST;
+      this.readRanks(expectedCount, this.nextRank + Math.min(maxLength, LIGHT_SLICE_LENGTH));
     }
-    while (!this.readSlice(expectedCount)) yield;
     return this.rows;
   }
 
@@ -65,22 +69,18 @@ export class OrderedRows {
     return markedRanks;
   }
 
-  /** Returns true once `expectedCount` rows are found. */
-  private readSlice(expectedCount: number): boolean {
+  private readRanks(expectedCount: number, endRank: number): void {
     const { rows, markedRanks } = this;
     const { rowsByRank } = this.permutation;
     const rankCount = rowsByRank.length;
-    const sliceEndRank = this.nextRank + LIGHT_SLICE_LENGTH;
     const appendRank = (rank: number) => rows.push(rowsByRank[rank]!);
-    while (rows.length < expectedCount) {
+    while (rows.length < expectedCount && this.nextRank < endRank) {
       const start = this.nextRank;
-      if (start >= sliceEndRank) return false;
       const end = Math.min(start + STEP_LENGTH, rankCount);
       if (markedRanks === undefined) {
         this.rowSet.bitset.collectListedRows(rowsByRank, start, end, rows);
       } else markedRanks.visitRows(start / BLOCK_LENGTH, getBlockCount(end), appendRank);
       this.nextRank = start + STEP_LENGTH;
     }
-    return true;
   }
 }

@@ -6,7 +6,7 @@ import type { EntryTable } from './entryTable';
 import { BLOCK_SLICE_LENGTH } from './rowSet';
 import { runInRangeSlices } from './slices';
 
-export interface IndexedSubstring {
+interface IndexedSubstring {
   text: string;
   rows: Bitset;
 }
@@ -21,7 +21,7 @@ export interface SubstringTable {
 }
 
 /** Each costs one bit per row. */
-const MAX_SUBSTRING_COUNT = 192;
+const MAX_SUBSTRING_COUNT = 144;
 const SAMPLE_LENGTH = 1024;
 /** A small index is quick to scan anyway, so selecting its substrings must be quick too. */
 const MIN_ROWS_PER_SAMPLE = 32;

@@ -1,4 +1,4 @@
-import { isPlainText } from './text/clusters';
+import { isSimpleText } from './text/clusters';
 import { mapCodePointEnds, mapToOriginalRanges } from './text/foldedOffsets';
 import { foldText, type FoldFunction } from './text/foldText';
 import type { NumberRange, TextLocator, TextPredicate } from './types';
@@ -20,8 +20,8 @@ interface Subject {
 }
 
 export interface Glob {
-  /** The lengths that a plain text needs in order to match. Empty when none can match. */
-  plainLength: NumberRange;
+  /** The lengths that a text which satisfies `isSimpleText` needs. Empty when none can match. */
+  simpleLength: NumberRange;
   matchText: TextPredicate;
   locateMatch: TextLocator;
 }
@@ -84,14 +84,14 @@ export function compileGlob(source: string, fold: FoldFunction): Glob {
   function createSubject(text: string, foldedText: string): Subject {
     return {
       text: fold === foldText ? foldedText : fold(text),
-      codePointEnds: hasQuestionMark && !isPlainText(text) ? mapCodePointEnds(text, fold) : null,
+      codePointEnds: hasQuestionMark && !isSimpleText(text) ? mapCodePointEnds(text, fold) : null,
     };
   }
 
   const minLength = segments.reduce((sum, segment) => sum + segment.minLength, 0);
   const lengthLimit = segments.length > 1 ? Infinity : minLength + 1;
   return {
-    plainLength: { start: minLength, end: isPlainText(fold(source)) ? lengthLimit : minLength },
+    simpleLength: { start: minLength, end: isSimpleText(fold(source)) ? lengthLimit : minLength },
     matchText: (text, foldedText) => matchSegments(segments, createSubject(text, foldedText)),
     locateMatch(text) {
       const ranges: NumberRange[] = [];

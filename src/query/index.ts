@@ -7,7 +7,7 @@ export { listPlainTerms, listRewrites, replacePlainTerm, type QueryRewrite } fro
 export { applySuggestion, completeDateSuggestion } from './suggestions/applySuggestion';
 export { getSuggestions } from './suggestions/getSuggestions';
 export type { IndexCompletions, Suggestion } from './suggestions/types';
-export { isPlainText } from './text/clusters';
+export { isSimpleText } from './text/clusters';
 export { foldText } from './text/foldText';
 export { createSortKey } from './text/sortKey';
 export { createDirectoryTerm, createPathTerm } from './writeTerm';

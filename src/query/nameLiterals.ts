@@ -24,11 +24,25 @@ function canOverlap(prefix: string, suffix: string): boolean {
   return false;
 }
 
+function isUnanchored({ isAtStart, isAtEnd }: NameLiteral): boolean {
+  return !isAtStart && !isAtEnd;
+}
+
+/** True when a name can hold both literals, and `second` start before `first` has ended. */
+function canIntersect(first: NameLiteral, second: NameLiteral): boolean {
+  return (
+    canOverlap(first.text, second.text) ||
+    (isUnanchored(second) && first.text.includes(second.text)) ||
+    (isUnanchored(first) && second.text.includes(first.text))
+  );
+}
+
 /** For a glob without `?`: true when holding `literals` implies that they occur in order. */
 export function isOrderImplied(literals: readonly NameLiteral[]): boolean {
-  const [first, second] = literals;
-  if (first === undefined || second === undefined) return true;
-  return first.isAtStart && second.isAtEnd && !canOverlap(first.text, second.text);
+  return (
+    literals.filter(isUnanchored).length <= 1 &&
+    literals.slice(1).every((literal, index) => !canIntersect(literals[index]!, literal))
+  );
 }
 
 /** Returns the longest distinct literals, as the prefilter for a predicate. */

@@ -19,14 +19,14 @@ function planGlob(source: string, fold: FoldFunction) {
   const literals = listGlobLiterals(source);
   const ignoresAccents = fold === foldText || literals.length === 0;
   if (ignoresAccents && !source.includes('?') && isOrderImplied(literals)) {
-    return { literals, predicate: null, plainRule: null, locate: glob.locateMatch };
+    return { literals, predicate: null, simpleRule: null, locate: glob.locateMatch };
   }
   const isSufficient =
     ignoresAccents && literals.every(({ isAtStart, isAtEnd }) => isAtStart || isAtEnd);
   return {
     literals: selectPrefilterLiterals(literals),
     predicate: glob.matchText,
-    plainRule: { length: glob.plainLength, isSufficient },
+    simpleRule: { length: glob.simpleLength, isSufficient },
     locate: glob.locateMatch,
   };
 }
@@ -43,7 +43,7 @@ function createPattern(
     matchDirectory: directory?.predicate ?? null,
     nameLiterals: name.literals,
     matchName: name.predicate,
-    plainNameRule: name.plainRule,
+    simpleNameRule: name.simpleRule,
     locateInDirectory: directory?.locate,
     locateInName: name.locate,
   };

@@ -13,8 +13,8 @@ export type TextPredicate = (text: string, foldedText: string) => boolean;
 /** Returns the ranges of `text`, in its original spelling, that a pattern matched, or null. */
 export type TextLocator = (text: string) => NumberRange[] | null;
 
-/** Spares calls of `matchName` for the names that satisfy `isPlainText`. */
-export interface PlainNameRule {
+/** Spares calls of `matchName` for the names that satisfy `isSimpleText`. */
+export interface SimpleNameRule {
   /** Such a name of any other length does not match. */
   length: NumberRange;
   /** True when such a name matches if it has that length and holds the literals. */
@@ -34,7 +34,7 @@ export interface TextPattern {
   /** Called only for names that hold every literal. Null when the literals decide alone. */
   matchName: TextPredicate | null;
   /** Null without `matchName`, and where nothing is known. */
-  plainNameRule: PlainNameRule | null;
+  simpleNameRule: SimpleNameRule | null;
   /** For highlights only. Receives the same text as `matchDirectory`. */
   locateInDirectory?: TextLocator;
   /** For highlights only. */

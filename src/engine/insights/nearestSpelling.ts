@@ -45,7 +45,7 @@ function createPieceToken(pieces: TermPiece[]): QueryToken {
   const alternatives = pieces.map(({ text }) => ({
     directoryLiterals: [],
     matchDirectory: null,
-    plainNameRule: null,
+    simpleNameRule: null,
     nameLiterals: [{ text, isAtStart: false, isAtEnd: false }],
     matchName: null,
   }));

@@ -8,7 +8,7 @@ import { matchColumnFilter } from './columnFilters';
 import type { SearchCache } from './searchCache';
 import { matchTextFilter, type TextMatches } from './textFilter';
 
-export type RowPredicate = (row: number) => boolean;
+type RowPredicate = (row: number) => boolean;
 
 export interface Candidates {
   rows: BitsetRowSet;

@@ -1,5 +1,5 @@
 import type { Task } from '@/lib/task';
-import type { NameLiteral, PlainNameRule, TextPattern, TextPredicate } from '@/query/types';
+import type { NameLiteral, SimpleNameRule, TextPattern, TextPredicate } from '@/query/types';
 
 import { Bitset } from '../bitset';
 import { addDirectoryRows } from '../directoryTable';
@@ -14,7 +14,7 @@ import type { SearchCache } from './searchCache';
 const PREDICATE_BLOCKS_PER_SLICE = 8;
 
 /** Rows that match if `matchName` accepts them. */
-export interface PendingRows {
+interface PendingRows {
   rows: Bitset;
   matchName: TextPredicate;
 }
@@ -70,18 +70,18 @@ export function* matchNameLiteral(
   );
 }
 
-function* applyPlainNameRule(
+function* applySimpleNameRule(
   { entries }: IndexState,
-  { length, isSufficient }: PlainNameRule,
+  { length, isSufficient }: SimpleNameRule,
   { rows, matchName }: PendingRows,
 ): Task<TextMatches> {
-  const otherRows = rows.createCopy().intersectWith(entries.nonPlainNameRows);
-  const plainRows = rows.createCopy().subtractRows(otherRows);
-  yield* runInSlices(plainRows.blockCount, BLOCK_SLICE_LENGTH, (start, end) =>
-    entries.names.retainRowsOfLength(length, plainRows, start, end),
+  const otherRows = rows.createCopy().intersectWith(entries.nonSimpleNameRows);
+  const simpleRows = rows.createCopy().subtractRows(otherRows);
+  yield* runInSlices(simpleRows.blockCount, BLOCK_SLICE_LENGTH, (start, end) =>
+    entries.names.retainRowsOfLength(length, simpleRows, start, end),
   );
-  if (isSufficient) return { certainRows: plainRows, pending: [{ rows: otherRows, matchName }] };
-  const pending = [{ rows: plainRows.uniteWith(otherRows), matchName }];
+  if (isSufficient) return { certainRows: simpleRows, pending: [{ rows: otherRows, matchName }] };
+  const pending = [{ rows: simpleRows.uniteWith(otherRows), matchName }];
   return { certainRows: Bitset.createEmpty(), pending };
 }
 
@@ -91,15 +91,15 @@ function* matchPattern(
   pattern: TextPattern,
   candidates: Bitset,
 ): Task<TextMatches> {
-  const { directoryLiterals, matchDirectory, nameLiterals, matchName, plainNameRule } = pattern;
+  const { directoryLiterals, matchDirectory, nameLiterals, matchName, simpleNameRule } = pattern;
   let rows = candidates;
   if (directoryLiterals.length > 0 || matchDirectory !== null) {
     rows = rows.createCopy().intersectWith(yield* matchDirectories(state, cache, pattern));
   }
   for (const literal of nameLiterals) rows = yield* matchNameLiteral(state, cache, literal, rows);
   if (matchName === null) return { certainRows: rows, pending: [] };
-  if (plainNameRule !== null) {
-    return yield* applyPlainNameRule(state, plainNameRule, { rows, matchName });
+  if (simpleNameRule !== null) {
+    return yield* applySimpleNameRule(state, simpleNameRule, { rows, matchName });
   }
   return { certainRows: Bitset.createEmpty(), pending: [{ rows, matchName }] };
 }

@@ -49,7 +49,7 @@ function* readEntries(reader: PartReader, rowCount: number): Task<EntryTable> {
   entries.extensionIds = new Uint32Array(yield* reader.readBuffer('extensionIds'));
   entries.rowsByKindId = yield* readBitsets(reader, 'kindRows', entries.rowsByKindId.length);
   entries.placeholderRows = (yield* readBitsets(reader, 'placeholderRows', 1))[0]!;
-  entries.nonPlainNameRows = (yield* readBitsets(reader, 'nonPlainNameRows', 1))[0]!;
+  entries.nonSimpleNameRows = (yield* readBitsets(reader, 'nonSimpleNameRows', 1))[0]!;
   entries.documentIdsByRow = yield* reader.readList('documentIds');
   const extensions = yield* reader.readList<string>('extensions');
   yield* runInSlices(extensions.length, HEAVY_SLICE_LENGTH, (start, end) =>

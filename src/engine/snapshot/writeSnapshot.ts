@@ -60,7 +60,7 @@ function* writeEntries(writer: PartWriter, state: IndexState, compaction: Compac
   yield* writer.appendList('extensions', keptExtensions);
   yield* writeBitsets(writer, 'kindRows', entries.rowsByKindId, rows);
   yield* writeBitsets(writer, 'placeholderRows', [entries.placeholderRows], rows);
-  yield* writeBitsets(writer, 'nonPlainNameRows', [entries.nonPlainNameRows], rows);
+  yield* writeBitsets(writer, 'nonSimpleNameRows', [entries.nonSimpleNameRows], rows);
   if (entries.documentIdsByRow.length > 0) {
     const documentIds = yield* gatherItems(rows, (row) => entries.documentIdsByRow[row] ?? null);
     yield* writer.appendList('documentIds', documentIds);

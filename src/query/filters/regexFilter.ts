@@ -5,13 +5,17 @@ import { createRegexMatcher, type RegexMatcher } from '../regex/regexMatcher';
 import { listRequiredLiterals } from '../regex/requiredLiterals';
 import { composeText } from '../text/clusters';
 import { mapToOriginalRanges } from '../text/foldedOffsets';
-import type { TextPattern } from '../types';
+import type { SimpleNameRule, TextPattern } from '../types';
 import type { FilterDefinition } from './types';
 
 const parser = new RegExpParser({ ecmaVersion: 2024 });
 
 /** The first keystrokes of most patterns, such as `^` and `.*`, match every name. */
 const UNIVERSAL_PATTERN = /^\^?(?:\.[*+]?)?$/;
+
+/** Most keystrokes of a pattern: ASCII text, perhaps anchored, which its literal decides. */
+const LITERAL_PATTERN = /^\^?(?:[\w -]|\\\.)+(?:\$|\.\*)?$/;
+const LITERAL_RULE: SimpleNameRule = { length: { start: 0, end: Infinity }, isSufficient: true };
 
 function parsePattern(source: string, mode: { unicode: boolean }): AST.Pattern | RegExpSyntaxError {
   try {
@@ -36,7 +40,7 @@ function createTextPatterns(pattern: AST.Pattern, matcher: RegexMatcher): TextPa
   const unfilteredPattern: TextPattern = {
     directoryLiterals: [],
     matchDirectory: null,
-    plainNameRule: null,
+    simpleNameRule: LITERAL_PATTERN.test(pattern.raw) ? LITERAL_RULE : null,
     nameLiterals: [],
     matchName: UNIVERSAL_PATTERN.test(pattern.raw)
       ? null

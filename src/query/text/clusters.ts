@@ -2,6 +2,14 @@ import { COMBINING_MARKS } from './combiningMarks';
 
 const NON_PLAIN_CHARACTER = /[^ -~]/;
 
+/** Printable ASCII and the basic Greek, Cyrillic, Hebrew, Arabic, kana, Han and Hangul letters. */
+const SIMPLE_CHARACTERS =
+  ' -~\u0388-\u03ce\u0400-\u045f\u05d0-\u05ea\u0621-\u064a\u3041-\u3096\u30a1-\u30fc' +
+  '\u4e00-\u9fff\uac00-\ud7a3';
+const NON_SIMPLE_CHARACTER = new RegExp(`[^${SIMPLE_CHARACTERS}]`);
+/** Neither a simple character nor a composed Latin one joins the cluster before it. */
+const POSSIBLE_EXTENDER = new RegExp(`[^${SIMPLE_CHARACTERS}\u00a0-\u02af]`);
+
 const CODE_POINT = '(?:[\\ud800-\\udbff][\\udc00-\\udfff]|[^])';
 const HANGUL_VOWELS_AND_FINALS = '\u1160-\u11ff';
 const HALF_WIDTH_VOICING_MARKS = '\uff9e\uff9f';
@@ -21,6 +29,11 @@ export function isPlainText(text: string): boolean {
   return !NON_PLAIN_CHARACTER.test(text);
 }
 
+/** True when each code unit is one character and folds to one simple one; only ASCII to ASCII. */
+export function isSimpleText(text: string): boolean {
+  return !NON_SIMPLE_CHARACTER.test(text);
+}
+
 /** Returns NFC. On Android `normalize` calls into Java, so plain text skips it. */
 export function composeText(text: string): string {
   return isPlainText(text) ? text : text.normalize('NFC');
@@ -34,9 +47,23 @@ export function splitIntoClusters(text: string): string[] {
   return text.match(CLUSTER_PATTERN) ?? [];
 }
 
+/** For text whose clusters are single code units; several times faster than a pattern on Hermes. */
+function foldCodeUnits(text: string, foldCluster: (cluster: string) => string): string {
+  let foldedText = '';
+  let runStart = 0;
+  for (let index = 0; index < text.length; index++) {
+    if (text.charCodeAt(index) < 0x80) continue;
+    if (index > runStart) foldedText += text.slice(runStart, index).toLowerCase();
+    foldedText += foldCluster(text[index]!);
+    runStart = index + 1;
+  }
+  return foldedText + text.slice(runStart).toLowerCase();
+}
+
 /** Lower-cases each run of plain text and passes every other cluster through `foldCluster`. */
 export function foldClusters(text: string, foldCluster: (cluster: string) => string): string {
   if (isPlainText(text)) return text.toLowerCase();
+  if (!POSSIBLE_EXTENDER.test(text)) return foldCodeUnits(text, foldCluster);
   return text.replace(PLAIN_RUN_OR_CLUSTER_PATTERN, (match, plainRun: string | undefined) =>
     plainRun === undefined ? foldCluster(match) : plainRun.toLowerCase(),
   );
