@@ -40,9 +40,11 @@ test('only Android offers all-files access, start on boot and the ongoing notifi
 });
 
 test('only Android has thumbnails of videos', () => {
-  const entry = createEntry({ uri: 'file:///root', fileSystemPath: '/root' }, 'a.mp4');
+  const entry = createEntry({ uri: 'file:///root', fileSystemPath: '/root' }, 'a.mp4', {
+    modifiedAt: 7,
+  });
   expect(createNativeServices().thumbnails.getThumbnailUri(entry)).toBe(
-    isAndroid ? 'file:///root/a.mp4' : null,
+    isAndroid ? 'file:///root/a.mp4#7' : null,
   );
 });
 

@@ -21,5 +21,7 @@ export interface PlatformServices extends Pick<
   getMimeType?: (fileName: string) => string;
   /** The kinds that expo-image can draw. */
   thumbnailKinds: FileKind[];
+  /** True where expo-image caches a local image by its URI alone, and ignores `cacheKey`. */
+  cachesThumbnailsByUri?: boolean;
   DatePicker: PlatformViews['DatePicker'];
 }

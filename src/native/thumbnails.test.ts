@@ -12,6 +12,17 @@ test('an image with # ? % in its name gives an escaped file URI', () => {
   );
 });
 
+test('a cache keyed by URI gets the modification time as the fragment', () => {
+  const { getThumbnailUri } = createThumbnails({
+    getAddress: getAndroidAddress,
+    thumbnailKinds: ['image'],
+    cachesThumbnailsByUri: true,
+  });
+  expect(getThumbnailUri(createEntry(root, 'a.jpg', { modifiedAt: 7 }))).toBe(
+    'file:///storage/emulated/0/a.jpg#7',
+  );
+});
+
 test.each([
   ['a kind that the platform cannot draw', createEntry(root, 'a.mp4')],
   ['a placeholder', createEntry(root, 'a.jpg', { isPlaceholder: true })],

@@ -6,12 +6,16 @@ import type { PlatformServices } from './platformServices';
 export function createThumbnails({
   getAddress,
   thumbnailKinds,
-}: Pick<PlatformServices, 'getAddress' | 'thumbnailKinds'>): Thumbnails {
+  cachesThumbnailsByUri,
+}: Pick<PlatformServices, 'getAddress' | 'thumbnailKinds' | 'cachesThumbnailsByUri'>): Thumbnails {
   return {
     getThumbnailUri(entry) {
       if (entry.isStale || entry.isPlaceholder || !thumbnailKinds.includes(entry.kind)) return null;
       const address = getAddress(entry);
-      return address === null ? null : convertAddressToUri(address);
+      if (address === null) return null;
+      const uri = convertAddressToUri(address);
+      // The fragment gives an edited file a new cache entry, and is no part of the opened path.
+      return cachesThumbnailsByUri ? `${uri}#${entry.modifiedAt}` : uri;
     },
   };
 }

@@ -42,6 +42,7 @@ export function createAndroidServices(fileAccess: AndroidFileAccess): PlatformSe
     getAddress: getAndroidAddress,
     getMimeType: (fileName) => fileAccess.getMimeType(fileName),
     thumbnailKinds: ['image', 'video'],
+    cachesThumbnailsByUri: true,
     DatePicker: DateDialog,
   };
 }
