@@ -33,8 +33,9 @@ export class OrderedRows {
   /** Returns the rows found so far, which start with the first `rowCount` of the set. */
   *findRows(rowCount: number): Task<readonly number[]> {
     const expectedCount = Math.min(rowCount, this.rowSet.count);
-    for (let isFirstSlice = true; this.rows.length < expectedCount; isFirstSlice = false) {
-      if (!isFirstSlice) yield;
+    const firstRank = this.nextRank;
+    while (this.rows.length < expectedCount && this.nextRank < this.permutation.rowsByRank.length) {
+      if (this.nextRank > firstRank) yield;
       if (this.markedRanks === undefined && !this.isScanCheaper(expectedCount - this.rows.length)) {
         this.markedRanks = yield* this.markRanks();
       }

@@ -50,7 +50,6 @@ class ColumnarIndex implements SearchIndex {
     const directoryId = entries.directoryIds[row]!;
     const { volume } = volumes[directories.volumeIndexes[directoryId]!]!;
     const parentPath = directories.paths[directoryId]!.slice(1, -1);
-    // Several times faster on Hermes than a transpiled spread, which an export would feel.
     return Object.assign(entry, {
       volumeId: volume.id,
       root: volume.root,

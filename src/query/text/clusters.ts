@@ -47,7 +47,7 @@ export function splitIntoClusters(text: string): string[] {
   return text.match(CLUSTER_PATTERN) ?? [];
 }
 
-/** For text whose clusters are single code units; several times faster than a pattern on Hermes. */
+/** For text whose clusters are single code units; on Hermes, faster than a pattern. */
 function foldCodeUnits(text: string, foldCluster: (cluster: string) => string): string {
   let foldedText = '';
   let runStart = 0;
