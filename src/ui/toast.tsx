@@ -6,6 +6,7 @@ import { FADE_DURATION_MS, FLOATING_SHADOW } from '@/theme';
 
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
+import { IconButton } from './IconButton';
 import { overlayStyles } from './overlayStyles';
 import { useBottomOffset } from './useBottomOffset';
 
@@ -22,6 +23,8 @@ export interface ToastContent {
   message: string;
   type?: keyof typeof TOAST_ICONS;
   action?: { label: string; onPress: () => void };
+  /** Stays until the user closes it or another toast replaces it. */
+  isPersistent?: boolean;
 }
 
 export function showToast(content: ToastContent): void {
@@ -29,12 +32,13 @@ export function showToast(content: ToastContent): void {
   Toast.show({
     type: 'message',
     props: content,
+    autoHide: !content.isPersistent,
     visibilityTime: needsAttention ? LONG_DURATION_MS : DURATION_MS,
   });
   AccessibilityInfo.announceForAccessibility(content.message);
 }
 
-function ToastCard({ message, type = 'success', action }: ToastContent) {
+function ToastCard({ message, type = 'success', action, isPersistent }: ToastContent) {
   return (
     <View className="w-full max-w-lg px-4">
       <View
@@ -42,7 +46,7 @@ function ToastCard({ message, type = 'success', action }: ToastContent) {
         style={{ boxShadow: FLOATING_SHADOW }}
       >
         <AppIcon name={TOAST_ICONS[type]} size={20} color="onFill" />
-        <AppText size="label" color="onFill" numberOfLines={5} className="flex-1 py-3">
+        <AppText size="label" color="onFill" className="flex-1 py-3">
           {message}
         </AppText>
         {action && (
@@ -58,6 +62,11 @@ function ToastCard({ message, type = 'success', action }: ToastContent) {
               {action.label}
             </AppText>
           </Pressable>
+        )}
+        {isPersistent && (
+          <View className="-me-3 -ms-2">
+            <IconButton icon="close" label="Dismiss" color="onFill" onPress={() => Toast.hide()} />
+          </View>
         )}
       </View>
     </View>

@@ -3,10 +3,13 @@ import { showToast } from '@/ui';
 
 import type { FailureReport } from '../dialogController';
 import { describeIncompleteBatch } from '../messages/batchMessages';
-import { describeEntryFailure } from '../messages/failureMessages';
+import { describeEntryFailure, FAILURE_MESSAGES } from '../messages/failureMessages';
 import { syncIfVolumeLost, type FlowContext } from './flowContext';
 
-/** Shows `message` in a toast whose action opens the list of failures. */
+/**
+ * Shows `message` in a toast whose action opens the list of failures. The toast is persistent,
+ * because the user may be away when a long batch ends.
+ */
 export function announceFailures(
   { container, dialogs }: FlowContext,
   report: FailureReport,
@@ -14,7 +17,7 @@ export function announceFailures(
 ): void {
   container.services.haptics.playFeedback('failure');
   const action = { label: 'Details', onPress: () => dialogs.showFailures(report) };
-  showToast({ type: 'error', message, action });
+  showToast({ type: 'error', message, action, isPersistent: true });
   syncIfVolumeLost(container, report.failures);
 }
 
@@ -43,8 +46,13 @@ export function announceBatchResult(
   const { failures, totalCount, isCancelled } = result;
   const title = describeIncompleteBatch(verbs.past, result);
   if (failures[0]) {
-    const hasOneCause = totalCount === 1 && failures.length === 1;
-    const message = hasOneCause ? describeEntryFailure(verbs.base, failures[0]) : title;
+    const { reason } = failures[0];
+    let message = title;
+    if (totalCount === 1 && failures.length === 1) {
+      message = describeEntryFailure(verbs.base, failures[0]);
+    } else if (failures.length > 1 && failures.every((failure) => failure.reason === reason)) {
+      message = `${title}. ${FAILURE_MESSAGES[reason]}.`;
+    }
     announceFailures(context, { title, note, failures }, message);
   } else if (isCancelled) {
     showToast({ type: 'info', message: title });

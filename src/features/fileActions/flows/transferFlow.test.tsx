@@ -82,6 +82,15 @@ test('a full destination keeps the source and says why', async () => {
   expect(app.disk.readFiles(ROOT_PATH)).toEqual(FILES);
 });
 
+test('four failures with one reason give a toast with that reason, which Dismiss closes', async () => {
+  const app = await renderSelection(FILES, ALL_RESULTS);
+  app.disk.addVolume(OUTSIDE_PATH, { freeByteCount: 0 });
+  startTransfer(app, 'Move to…', OUTSIDE_PATH);
+  await screen.findByText('Moved 0 of 4; 4 failed. There isn’t enough free space.');
+  pressButton('Dismiss');
+  await waitFor(() => expect(screen.queryByText(/4 failed/)).toBeNull());
+});
+
 test('Cancel in the progress sheet stops a copy after the finished files', async () => {
   const app = await renderSelection(FILES, ALL_RESULTS);
   let resumeCopy;
