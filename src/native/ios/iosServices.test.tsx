@@ -3,6 +3,8 @@ import { createEntry, createIosDevice } from '@test/native/devices';
 import { createThumbnails } from '../thumbnails';
 import { createIosServices } from './iosServices';
 
+jest.mock('@react-native-community/datetimepicker', () => ({}));
+
 test.each([
   [false, 'file:///var/Photos/a.jpg'],
   [true, null],

@@ -2,7 +2,7 @@ import type { FileLocation } from '@/model/fileLocation';
 
 import type { IosFileAccess } from '../../../modules/file-access/FileAccessModule';
 import type { PlatformServices } from '../platformServices';
-import { createDirectoryPicker, getIosPath } from './bookmarkRoots';
+import { createDirectoryPicker, getIosPath, isOnExternalVolume } from './bookmarkRoots';
 import { CalendarModal } from './CalendarModal';
 import { createFileLauncher } from './fileLauncher';
 import { createIosFileSource } from './iosFileSource';
@@ -29,7 +29,8 @@ export function createIosServices(fileAccess: IosFileAccess): PlatformServices {
   /** A thumbnail or a drag of a dataless file would start its download. */
   function getLocalContentPath(location: FileLocation): string | null {
     const path = getPath(location);
-    return fileAccess.isDataless(path) ? null : path;
+    // The call is synchronous, so it must not wait for a network volume.
+    return !isOnExternalVolume(location.root) && fileAccess.isDataless(path) ? null : path;
   }
 
   return {
