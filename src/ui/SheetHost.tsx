@@ -21,8 +21,7 @@ export function SheetHost({ children }: PropsWithChildren) {
       <BottomSheetModalProvider>
         {/* Otherwise each change of `aria-hidden` would reparent the navigator's native views. */}
         <View collapsable={false} aria-hidden={sheetCount > 0} className="flex-1">
-          {/* A sheet that a nested provider draws inside `children` must not hide itself. */}
-          <SheetCountContext value={null}>{children}</SheetCountContext>
+          {children}
         </View>
       </BottomSheetModalProvider>
     </SheetCountContext>
