@@ -1,10 +1,11 @@
 import { splitIntoLexemes, type Lexeme } from './lexer';
+import { foldText } from './text/foldText';
 import { hasWildcard } from './textTerm';
 import type { TokenSpan } from './types';
 import { escapeWildcardsAndQuotes, writeTerm } from './writeTerm';
 
 export interface QueryRewrite {
-  kind: 'directory' | 'wildcard' | 'withoutFilter';
+  kind: 'period' | 'directory' | 'wildcard' | 'withoutFilter';
   query: string;
 }
 
@@ -14,7 +15,20 @@ export interface PlainTerm extends TokenSpan {
   value: string;
 }
 
-function replaceSpan(text: string, { start, end }: TokenSpan, replacement: string): string {
+const PERIOD_FILTERS = new Map([
+  ['today', 'modified:today'],
+  ['yesterday', 'modified:yesterday'],
+  ['this week', 'modified:week'],
+  ['this month', 'modified:month'],
+  ['last month', 'modified:lastmonth'],
+  ['this year', 'modified:year'],
+]);
+
+function replaceSpan(
+  text: string,
+  { start, end }: Omit<TokenSpan, 'text'>,
+  replacement: string,
+): string {
   const tail = text.slice(end);
   return (text.slice(0, start) + replacement + (replacement ? tail : tail.trimStart())).trim();
 }
@@ -47,10 +61,22 @@ function rewriteWildcard(text: string, lexeme: Lexeme): QueryRewrite[] {
   return [{ kind: 'wildcard', query: replaceSpan(text, lexeme, openedTerm) }];
 }
 
+/** `invoice last month` becomes `invoice modified:lastmonth`. */
+function rewritePeriods(text: string): QueryRewrite[] {
+  const terms = listPlainTerms(text);
+  return terms.flatMap(({ start }, index) =>
+    terms.slice(index, index + 2).flatMap(({ end }): QueryRewrite[] => {
+      const filter = PERIOD_FILTERS.get(foldText(text.slice(start, end)).replace(/\s+/g, ' '));
+      return filter ? [{ kind: 'period', query: replaceSpan(text, { start, end }, filter) }] : [];
+    }),
+  );
+}
+
 /** Returns the queries that loosen one token of `text`, the likeliest intention first. */
 export function listRewrites(text: string): QueryRewrite[] {
   const lexemes = splitIntoLexemes(text);
   return [
+    ...rewritePeriods(text),
     ...listPlainTerms(text).map((term): QueryRewrite => {
       return { kind: 'directory', query: replaceSpan(text, term, writeTerm([`*${term.value}*/`])) };
     }),

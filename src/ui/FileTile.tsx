@@ -36,6 +36,8 @@ interface FileTileProps {
   thumbnailUri?: string | null;
   /** Part of the thumbnail's cache key, so that iOS draws an edited file again. */
   modifiedAt?: number;
+  /** True on a tinted surface, where the tile's own tint would not show. */
+  isOnTint?: boolean;
 }
 
 /** The kind's icon on its tint, covered by the thumbnail once that has loaded. */
@@ -45,6 +47,7 @@ export function FileTile({
   size = 40,
   thumbnailUri,
   modifiedAt = 0,
+  isOnTint = false,
 }: FileTileProps) {
   const palette = usePalette();
   const { icon: kindIcon, color } = KIND_APPEARANCES[kind];
@@ -61,7 +64,7 @@ export function FileTile({
         width: size,
         height: size,
         borderRadius: isLarge ? CORNER_RADII.block : CORNER_RADII.tile,
-        backgroundColor: palette[`${color}Tint`],
+        backgroundColor: isOnTint ? palette.container : palette[`${color}Tint`],
       }}
     >
       <AppIcon name={icon} size={Math.round(8 + size * 0.3)} color={color} />

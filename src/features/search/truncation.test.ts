@@ -2,13 +2,15 @@ import { getLineBreakOffset, getNameEndingOffset, getPathEndingOffset } from './
 
 test.each([
   ['short.pdf', ''],
-  ['IMG_20250312_143200.jpg', '3200.jpg'],
-  ['Quarterly report for Q3.pdf', '3.pdf'],
+  ['IMG_20250312_143200.jpg', '_143200.jpg'],
+  ['Quarterly report for Q3.pdf', ' Q3.pdf'],
+  ['Lease agreement (signed).pdf', ' (signed).pdf'],
+  ['Holiday photographs.zip', 'aphs.zip'],
   ['二〇二五年度第三季度财务报表与审计说明.xlsx', '.xlsx'],
   ['חשבונית מס 2026.pdf', '.pdf'],
   ['A long name without extension', ''],
 ])('the visible ending of the name %p is %p', (name, expected) => {
-  expect(name.slice(getNameEndingOffset(name))).toBe(expected);
+  expect(name.slice(getNameEndingOffset(name, 'long'))).toBe(expected);
 });
 
 test.each([

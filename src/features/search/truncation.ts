@@ -4,19 +4,24 @@ export const AVERAGE_CHARACTER_WIDTH = 6.7;
 /** Shorter names fit any row, and are drawn in one piece. */
 const MIN_TRUNCATED_NAME_LENGTH = 16;
 const EXTENSION = /\.\w{1,8}$/;
-/** Up to four characters before the extension, after one that is not a space. */
-const STEM_ENDING = /[\w()-]([\w()-]{0,4})$/;
+/** A short last word, which often tells two files apart, or else the last four characters. */
+const STEM_ENDINGS = {
+  long: /[ _][\w()-]{1,8}$|[\w()-]{0,4}$/,
+  short: /[ _][\w()-]{1,3}$|[\w()-]{0,4}$/,
+};
+
+export type EndingLength = keyof typeof STEM_ENDINGS;
 /** Hebrew, Arabic and their neighbors. Splitting such a stem would reorder its parts. */
 const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08ff\ufb1d-\ufefc]/;
 /** From here on, characters are about twice as wide as Latin ones. */
 const FIRST_WIDE_CODE_POINT = 0x2e80;
 
 /** The offset from which a name stays visible when its middle is cut. */
-export function getNameEndingOffset(name: string): number {
+export function getNameEndingOffset(name: string, endingLength: EndingLength): number {
   const extensionOffset = name.search(EXTENSION);
   if (name.length < MIN_TRUNCATED_NAME_LENGTH || extensionOffset === -1) return name.length;
   if (RIGHT_TO_LEFT_CHARACTER.test(name)) return extensionOffset;
-  return extensionOffset - (STEM_ENDING.exec(name.slice(0, extensionOffset))?.[1]?.length ?? 0);
+  return name.slice(0, extensionOffset).search(STEM_ENDINGS[endingLength]);
 }
 
 /** The length of the longest start of `text` that is at most `maxWidth` Latin characters wide. */

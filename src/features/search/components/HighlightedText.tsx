@@ -5,6 +5,8 @@ import type { NumberRange } from '@/query/types';
 import { FONT_FAMILIES, usePalette } from '@/theme';
 import { AppText, type AppTextProps } from '@/ui';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface HighlightedTextProps extends AppTextProps {
   text: string;
   /** Sorted, and not overlapping. */
@@ -24,8 +26,8 @@ export function HighlightedText({
   ...textProps
 }: HighlightedTextProps) {
   const highlightStyle = { color: usePalette().primary, fontFamily: FONT_FAMILIES.bold };
-  // A line break in a name would hide the rest of it.
-  const singleLineText = text.replace(/[\n\r\t]/g, ' ');
+  // A line break would hide the rest of the text, and a plain space at either end takes no room.
+  const singleLineText = text.replace(/\s/g, NO_BREAK_SPACE);
   const parts: ReactNode[] = [prefix];
   let offset = start;
 

@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { IndexProblem } from '@/indexing/types';
 import { useContainer, useIndexStatus, useRootActions } from '@/state';
-import { ActionButton, AppIcon, AppText } from '@/ui';
+import { ActionButton, AppIcon, AppText, useAnnouncement } from '@/ui';
 
 const PROBLEM_MESSAGES: Record<IndexProblem, string> = {
   entryLimit:
@@ -15,10 +15,11 @@ const PROBLEM_MESSAGES: Record<IndexProblem, string> = {
 };
 
 function WarningBanner({ message, children }: { message: string; children?: ReactNode }) {
+  useAnnouncement(message);
   return (
     <View className="mb-2 min-h-12 flex-row items-center gap-3 rounded-block bg-cautionTint pe-1 ps-3">
       <AppIcon name="warning" size={20} color="caution" />
-      <AppText role="alert" size="label" color="caution" numberOfLines={4} className="flex-1 py-2">
+      <AppText role="alert" size="label" color="caution" className="flex-1 py-2">
         {message}
       </AppText>
       {children}

@@ -9,6 +9,7 @@ import { useHints } from '../hooks/useHints';
 
 const REPLACEMENT_APPEARANCES: Record<Replacement['kind'], { icon: IconName; detail: string }> = {
   spelling: { icon: 'text-outline', detail: 'Nearest spelling' },
+  period: { icon: 'calendar-outline', detail: 'By the date it was changed' },
   directory: { icon: 'folder-outline', detail: 'Inside folders with that name' },
   wildcard: { icon: 'code-outline', detail: 'Anywhere in the name' },
   withoutFilter: { icon: 'funnel-outline', detail: 'With one filter less' },

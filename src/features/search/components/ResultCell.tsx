@@ -32,7 +32,7 @@ export const ResultCell = memo(function ResultCell({ row, iconSize, width }: Res
         className={`m-px items-center gap-1.5 rounded-panel px-1 py-1.5 active:opacity-70 ${isSelected ? 'bg-primaryTint' : ''}`}
       >
         <View>
-          <FileTile {...tileProps} size={iconSize} />
+          <FileTile {...tileProps} size={iconSize} isOnTint={isSelected} />
           {entry.isStale && (
             <View className="absolute end-1 top-1">
               <StateBadge label="Stale" color="caution" />
@@ -53,6 +53,7 @@ export const ResultCell = memo(function ResultCell({ row, iconSize, width }: Res
               name={entry.name}
               ranges={highlights.name}
               size="fine"
+              endingLength="short"
               start={lineBreakOffset}
             />
           )}

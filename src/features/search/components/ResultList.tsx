@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useLayoutEffect, useRef } from 'react';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback } from 'react';
 import { RefreshControl, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,7 @@ import { useSearch, useSettings } from '@/state';
 import { PAGE_MARGIN, READABLE_WIDTH } from '@/theme';
 import { useBottomOffset } from '@/ui';
 
+import { useScrollAnchor } from '../hooks/useScrollAnchor';
 import { useSyncRefresh } from '../hooks/useSyncRefresh';
 import { NoMatchesState } from './NoMatchesState';
 import { ResultCell } from './ResultCell';
@@ -34,23 +35,15 @@ function useListLayout(isGrid: boolean, iconSize: number) {
 }
 
 export function ResultList() {
-  const listRef = useRef<FlashListRef<number>>(null);
   const rows = useSearch((state) => state.results?.rows ?? NO_ROWS);
-  const searchKey = useSearch(
-    ({ results }) =>
-      `${results?.sortOrder.field} ${results?.sortOrder.direction} ${results?.query.text}`,
-  );
   const loadNextPage = useSearch((state) => state.loadNextPage);
   const isGrid = useSettings((settings) => settings.viewMode === 'grid');
   const iconSize = useSettings((settings) => settings.gridIconSize);
   const { columnCount, sideMargin, cellWidth } = useListLayout(isGrid, iconSize);
+  const listRef = useScrollAnchor(rows, columnCount);
   const bottomOffset = useBottomOffset();
   const refreshProps = useSyncRefresh();
   const lastIndex = rows.length - 1;
-
-  useLayoutEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [searchKey]);
 
   const renderItem = useCallback(
     ({ item, index }: ListRenderItemInfo<number>) =>
@@ -75,7 +68,6 @@ export function ResultList() {
       drawDistance={DRAW_DISTANCE}
       onEndReached={loadNextPage}
       onEndReachedThreshold={4}
-      // Anchoring to a row would scroll the list whenever a keystroke moves that row.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

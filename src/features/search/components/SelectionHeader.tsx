@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { formatNumber, formatSize } from '@/lib/format';
+import { formatNumber } from '@/lib/format';
 import { getFinalMatches, useContainer, useSearch, useSelection } from '@/state';
 import { ActionButton, AppText, IconButton } from '@/ui';
 
@@ -30,11 +30,9 @@ export function SelectionHeader() {
       />
       <AppText aria-live="polite" size="compact" weight="semibold" className="flex-1">
         {`${formatNumber(selectedRows.count)} selected`}
-        {totals && (
-          <AppText size="compact" color="foregroundSecondary">
-            {` · ${formatSize(totals.size)}`}
-          </AppText>
-        )}
+        <AppText size="compact" color="foregroundSecondary">
+          {totals?.sizeSuffix}
+        </AppText>
       </AppText>
       {hasResults && (
         <ActionButton

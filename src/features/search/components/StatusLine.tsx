@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import type { IndexStatus } from '@/indexing/types';
-import { formatCount, formatNumber, formatSize, formatTimeOrDate } from '@/lib/format';
+import { formatCount, formatNumber, formatTimeOrDate } from '@/lib/format';
 import { useContainer, useIndexStatus, useSearch } from '@/state';
-import { AppText } from '@/ui';
+import { AppText, useAnnouncement, useIsLargeText } from '@/ui';
 
 import { useRowTotals } from '../hooks/useRowTotals';
 
@@ -28,16 +28,16 @@ function IndexSummary() {
 function MatchSummary() {
   const totals = useRowTotals(useSearch((state) => state.results?.matches ?? null));
   if (!totals || totals.count === 0) return null;
-  const sizeText = formatSize(totals.size);
   return (
     <AppText
       aria-live="polite"
-      aria-label={`${formatCount(totals.count, 'match', 'matches')}, ${sizeText}`}
+      aria-label={formatCount(totals.count, 'match', 'matches') + totals.sizeSuffix}
       size="fine"
       weight="semibold"
       color="foregroundSecondary"
+      className="shrink-0"
     >
-      {`${formatNumber(totals.count)} · ${sizeText}`}
+      {formatNumber(totals.count) + totals.sizeSuffix}
     </AppText>
   );
 }
@@ -45,6 +45,8 @@ function MatchSummary() {
 /** Two lines high, so that nothing shifts when a token's message takes its place. */
 export function StatusLine() {
   const errorMessage = useSearch((state) => state.query.invalidTokens[0]?.message);
+  const maxLineCount = useIsLargeText() ? 4 : 2;
+  useAnnouncement(errorMessage);
   return (
     <View className="min-h-8 flex-row items-center justify-between gap-3 px-1">
       {errorMessage === undefined ? (
@@ -53,7 +55,14 @@ export function StatusLine() {
           <MatchSummary />
         </>
       ) : (
-        <AppText role="alert" size="fine" weight="medium" color="error" numberOfLines={2}>
+        <AppText
+          role="alert"
+          size="fine"
+          weight="medium"
+          color="error"
+          numberOfLines={maxLineCount}
+          className="shrink"
+        >
           {errorMessage}
         </AppText>
       )}

@@ -50,8 +50,10 @@ export function useQueryInput() {
       search.getState().setQueryText(nextText);
     },
     onSelectionChange({ nativeEvent }) {
-      const nextCursor = Math.min(nativeEvent.selection.end, text.length);
-      if (nextCursor !== cursor) setLastEdit({ text, cursor: nextCursor, isImposed: false });
+      const { start, end } = nativeEvent.selection;
+      const nextCursor = Math.min(end, text.length);
+      if (nextCursor === cursor && start === end) return;
+      setLastEdit({ text, cursor: nextCursor, isImposed: false });
     },
   };
 
