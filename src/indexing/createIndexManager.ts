@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { SearchIndexReader, SearchIndexWriter } from '@/engine/types';
+import { TimeSlicer } from '@/lib/timeSlicer';
 import type { Settings } from '@/model/settings';
 import type { Storage } from '@/storage';
 
@@ -14,7 +15,6 @@ import { ManagerLifecycle } from './managerLifecycle';
 import { ReportLog } from './reportedPaths';
 import { StatusPublisher } from './statusPublisher';
 import { SyncScheduler } from './syncScheduler';
-import { TimeSlicer } from './timeSlicer';
 import type { IndexingServices, IndexManager } from './types';
 import { VolumeEditor } from './volumeEditor';
 

@@ -1,12 +1,12 @@
 import type { IndexVolume, SearchIndexWriter } from '@/engine/types';
 import { createSerialQueue } from '@/lib/serialQueue';
 import type { Task } from '@/lib/task';
+import type { TimeSlicer } from '@/lib/timeSlicer';
 import type { DirectoryChange } from '@/model/fileEntry';
 import type { EntryCursor, Storage } from '@/storage';
 
 import { countDiffItems, type DirectoryDiff } from './directoryDiff';
 import { EntryLimit } from './entryLimit';
-import type { TimeSlicer } from './timeSlicer';
 
 interface IndexWriterOptions {
   storage: Storage;

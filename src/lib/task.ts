@@ -2,7 +2,7 @@
 export type Task<Result> = Generator<void, Result, void>;
 
 /** Leaves part of a 16 ms frame for input and rendering. */
-const SLICE_DURATION_MS = 10;
+export const SLICE_DURATION_MS = 10;
 
 interface TaskCallbacks<Result> {
   onResult: (result: Result) => void;
@@ -38,7 +38,10 @@ export function startTask<Result>(
   return () => clearTimeout(timer);
 }
 
-/** Runs `task` to its end in time slices. */
+/**
+ * Runs `task` to its end in time slices. It waits on timers, which Android suspends in the
+ * background, so work that has to finish there uses a `TimeSlicer`.
+ */
 export function runTask<Result>(task: Task<Result>): Promise<Result> {
   return new Promise((onResult, onError) => startTask(task, { onResult, onError }));
 }

@@ -1,5 +1,5 @@
-import { TimeSlicer } from '@/indexing/timeSlicer';
 import type { FileChangeReporter } from '@/indexing/types';
+import { TimeSlicer } from '@/lib/timeSlicer';
 import type { FileSource, Services } from '@/services';
 
 export interface OperationContext {

@@ -1,9 +1,9 @@
+import { TimeSlicer } from '@/lib/timeSlicer';
 import type { AppLifecycle } from '@/services';
 
 import type { AndroidFileAccess } from '../../../modules/file-access/FileAccessModule';
 import { EntryLocator } from '../entryLocator';
 import { getAndroidAddress, normalizeTreeUri, StorageLayout } from './storageLayout';
-import { createTaskRunner } from './taskRunner';
 
 /** What the Android adapters share. */
 export interface AndroidContext {
@@ -16,10 +16,11 @@ export function createAndroidContext(
   fileAccess: AndroidFileAccess,
   appLifecycle: AppLifecycle,
 ): AndroidContext {
+  const timeSlicer = new TimeSlicer(appLifecycle);
   return {
     fileAccess,
     layout: new StorageLayout(fileAccess.getPrimaryStoragePath()),
-    locator: new EntryLocator(fileAccess, getAndroidAddress, createTaskRunner(appLifecycle)),
+    locator: new EntryLocator(fileAccess, getAndroidAddress, (task) => timeSlicer.runTask(task)),
   };
 }
 

@@ -1,4 +1,3 @@
-import { runTask } from '@/lib/task';
 import { readEntries, transferEntries, type TransferMode } from '@/operations';
 
 import { describeTransfer, TRANSFER_VERBS } from '../messages/batchMessages';
@@ -18,7 +17,7 @@ export async function transferSelection(context: FlowContext, mode: TransferMode
     const result = await dialogs.runWithProgress(
       `${verbs.progressive} to ${root.name}`,
       async (control) => {
-        const entries = await runTask(readEntries(container.index, rows));
+        const entries = await operations.timeSlicer.runTask(readEntries(container.index, rows));
         const destination = { root, relativePath: '' };
         return transferEntries(operations, { mode, entries, destination }, control);
       },

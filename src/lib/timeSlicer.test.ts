@@ -8,8 +8,9 @@ afterEach(() => jest.useRealTimers());
 const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
 
 /** Starts a task of 10 steps that take 4 ms each. */
-function startSlowTask() {
+function startSlowTask({ isInForeground = true } = {}) {
   const appLifecycle = new FakeAppLifecycle();
+  appLifecycle.setForeground(isInForeground);
   const progress = { stepCount: 0 };
   function* runSteps() {
     while (++progress.stepCount < 10) {
@@ -33,6 +34,12 @@ test('a paused task ends without any timer once the app is in the background', a
   const { appLifecycle, progress, done } = startSlowTask();
   await flushPromises();
   appLifecycle.setForeground(false);
+  await done;
+  expect(progress.stepCount).toBe(10);
+});
+
+test('a task that starts in the background ends without any timer', async () => {
+  const { progress, done } = startSlowTask({ isInForeground: false });
   await done;
   expect(progress.stepCount).toBe(10);
 });

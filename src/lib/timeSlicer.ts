@@ -1,8 +1,10 @@
-import type { Task } from '@/lib/task';
-import type { AppLifecycle } from '@/services';
+import { SLICE_DURATION_MS, type Task } from './task';
 
-/** Leaves part of a 16 ms frame for input and rendering. */
-const SLICE_DURATION_MS = 10;
+/** What a `TimeSlicer` needs of the `AppLifecycle` service. */
+interface ForegroundSource {
+  isInForeground(): boolean;
+  subscribe(listener: () => void): () => void;
+}
 
 interface Slice {
   deadline: number;
@@ -17,7 +19,7 @@ interface Slice {
 export class TimeSlicer {
   private slice: Slice | null = null;
 
-  constructor(private readonly appLifecycle: AppLifecycle) {}
+  constructor(private readonly appLifecycle: ForegroundSource) {}
 
   async pauseIfBusy(): Promise<void> {
     if (this.isSliceSpent()) await this.slice?.end;
