@@ -10,7 +10,8 @@ import {
 import { testPreview } from './previewTest';
 
 const ITEM_HEIGHT = 69;
-const DROP_DURATION_MS = 600;
+const BACKDROP_POINT = { x: 200, y: 120 };
+const ANIMATION_DURATION_MS = 600;
 
 function getItem({ page }, name) {
   return page.getByRole('button', { name, exact: true });
@@ -33,7 +34,7 @@ async function getNamesFromTop(preview) {
 async function dragFirstItemToEnd(preview) {
   await dragSavedSearch(preview, 'A', 2 * ITEM_HEIGHT);
   await preview.page.mouse.up();
-  await preview.page.waitForTimeout(DROP_DURATION_MS);
+  await preview.page.waitForTimeout(ANIMATION_DURATION_MS);
 }
 
 testPreview('an order set by dragging is kept after a restart', async (preview) => {
@@ -66,6 +67,23 @@ testPreview('a swipe reveals Delete, and Undo restores the search', async (previ
   await getItem(preview, 'B').hover();
 
   assert.deepEqual(await getNamesFromTop(preview), ['A', 'B', 'C']);
+});
+
+testPreview('a tap on the backdrop keeps a typed name', async (preview) => {
+  await preview.indexDirectory(`${VOLUME_PATHS.samplePhone}/Documents`);
+  await preview.typeQuery('tax');
+  await preview.pressButton('Save search');
+  await preview.page.getByLabel('Name', { exact: true }).fill('Tax papers');
+  await preview.page
+    .getByLabel('Close', { exact: true })
+    .and(preview.page.locator(':disabled'))
+    .waitFor();
+
+  await preview.page.mouse.click(BACKDROP_POINT.x, BACKDROP_POINT.y);
+  await preview.page.waitForTimeout(ANIMATION_DURATION_MS);
+  await preview.pressButton('Save');
+
+  await preview.waitForText('Saved “Tax papers”');
 });
 
 testPreview('a search renamed through a swipe runs on the next tap', async (preview) => {

@@ -1,30 +1,17 @@
-import { useState } from 'react';
+import { getSortOrder, useContainer, useOverlays, useSearch } from '@/state';
+import { showToast } from '@/ui';
 
-import { getSortOrder, useContainer, useOverlays } from '@/state';
-import { ModalSheet, showToast } from '@/ui';
-
-import { NameForm } from './components/NameForm';
+import { NameSheet } from './components/NameSheet';
 import { suggestName } from './savedSearchName';
 
 /** Saves the query of Search. Open while `overlays.isSaveSheetOpen`. */
 export function SaveQuerySheet() {
-  const { overlays } = useContainer();
+  const { overlays, savedSearches, settings, services } = useContainer();
   const isOpen = useOverlays((state) => state.isSaveSheetOpen);
-  const closeSheet = () => overlays.setState({ isSaveSheetOpen: false });
+  // Null while closed, so that a keystroke on Search renders nothing here.
+  const query = useSearch((state) => (isOpen ? state.query : null));
 
-  return (
-    <ModalSheet isOpen={isOpen} onClose={closeSheet}>
-      <SaveQueryForm onClose={closeSheet} />
-    </ModalSheet>
-  );
-}
-
-function SaveQueryForm({ onClose }: { onClose: () => void }) {
-  const { search, savedSearches, settings, services } = useContainer();
-  const [query] = useState(() => search.getState().query);
-  const queryText = query.text.trim();
-
-  async function saveQuery(name: string): Promise<void> {
+  async function saveQuery(name: string, queryText: string): Promise<void> {
     const sortOrder = getSortOrder(settings.getState());
     await savedSearches.getState().addSavedSearch({ name, query: queryText, sortOrder });
     services.haptics.playFeedback('success');
@@ -32,12 +19,16 @@ function SaveQueryForm({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <NameForm
+    <NameSheet
       title="Save this search"
-      queryText={queryText}
-      initialName={suggestName(query)}
-      saveName={saveQuery}
-      onClose={onClose}
+      request={
+        query && {
+          queryText: query.text.trim(),
+          initialName: suggestName(query),
+          saveName: (name) => saveQuery(name, query.text.trim()),
+        }
+      }
+      onClose={() => overlays.setState({ isSaveSheetOpen: false })}
     />
   );
 }

@@ -3,23 +3,15 @@ import { View } from 'react-native';
 
 import type { SavedSearch } from '@/model/savedSearch';
 import { navigateToSearch, useSavedSearches } from '@/state';
-import {
-  ActionButton,
-  EmptyStateView,
-  ModalSheet,
-  ScreenFrame,
-  ScreenTitle,
-  ScrollingPage,
-} from '@/ui';
+import { ActionButton, EmptyStateView, ScreenFrame, ScreenTitle, ScrollingPage } from '@/ui';
 
-import { NameForm } from './components/NameForm';
+import { NameSheet } from './components/NameSheet';
 import { SavedSearchList } from './components/SavedSearchList';
 
 export function SavedSearchesScreen() {
   const savedSearches = useSavedSearches((state) => state.savedSearches);
   const renameSavedSearch = useSavedSearches((state) => state.renameSavedSearch);
   const [itemToRename, setItemToRename] = useState<SavedSearch | null>(null);
-  const closeSheet = () => setItemToRename(null);
 
   return (
     <ScreenFrame>
@@ -28,17 +20,17 @@ export function SavedSearchesScreen() {
       {savedSearches && savedSearches.length > 0 && (
         <SavedSearchList savedSearches={savedSearches} onRename={setItemToRename} />
       )}
-      <ModalSheet isOpen={itemToRename !== null} onClose={closeSheet}>
-        {itemToRename && (
-          <NameForm
-            title="Rename search"
-            queryText={itemToRename.query}
-            initialName={itemToRename.name}
-            saveName={(name) => renameSavedSearch(itemToRename.id, name)}
-            onClose={closeSheet}
-          />
-        )}
-      </ModalSheet>
+      <NameSheet
+        title="Rename search"
+        request={
+          itemToRename && {
+            queryText: itemToRename.query,
+            initialName: itemToRename.name,
+            saveName: (name) => renameSavedSearch(itemToRename.id, name),
+          }
+        }
+        onClose={() => setItemToRename(null)}
+      />
     </ScreenFrame>
   );
 }

@@ -1,21 +1,42 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { AppIcon, AppText, SheetPrompt, SheetTextField } from '@/ui';
+import { AppIcon, AppText, ModalSheet, SheetPrompt, SheetTextField } from '@/ui';
 
 import { getNameError } from '../savedSearchName';
 
-interface NameFormProps {
-  title: string;
+interface NameRequest {
   queryText: string;
   initialName: string;
   /** If it rejects, the form stays open with its text. */
   saveName: (name: string) => Promise<void>;
+}
+
+interface NameSheetProps {
+  title: string;
+  /** The sheet is open while this is set. */
+  request: NameRequest | null;
   onClose: () => void;
 }
 
-/** The content of the sheets that save and rename a search. */
-export function NameForm({ title, queryText, initialName, saveName, onClose }: NameFormProps) {
+/** The sheet that saves and renames a search. */
+export function NameSheet({ title, request, onClose }: NameSheetProps) {
+  const [isEdited, setIsEdited] = useState(false);
+  if (request === null && isEdited) setIsEdited(false);
+
+  return (
+    // A stray tap on the backdrop must not discard a typed name, so only Cancel does.
+    <ModalSheet isOpen={request !== null} isDismissible={!isEdited} onClose={onClose}>
+      {request && (
+        <NameForm {...request} title={title} onEdit={() => setIsEdited(true)} onClose={onClose} />
+      )}
+    </ModalSheet>
+  );
+}
+
+type NameFormProps = NameRequest & Omit<NameSheetProps, 'request'> & { onEdit: () => void };
+
+function NameForm({ title, queryText, initialName, saveName, onEdit, onClose }: NameFormProps) {
   const [text, setText] = useState(initialName);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [isSaving, setIsSaving] = useState(false);
@@ -23,6 +44,7 @@ export function NameForm({ title, queryText, initialName, saveName, onClose }: N
   function handleChangeText(nextText: string): void {
     const name = nextText.trim();
     setText(nextText);
+    onEdit();
     // An empty field is an error only on submit: the user may be about to type.
     setErrorMessage(name === '' ? null : getNameError(name));
   }
@@ -66,7 +88,6 @@ export function NameForm({ title, queryText, initialName, saveName, onClose }: N
           label="Name"
           value={text}
           errorMessage={errorMessage}
-          selectTextOnFocus
           submitBehavior="submit"
           onChangeText={handleChangeText}
           onSubmitEditing={() => void handleSubmit()}
