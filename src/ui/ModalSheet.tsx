@@ -13,6 +13,7 @@ import { PAGE_MARGIN } from '@/theme';
 import { overlayStyles } from './overlayStyles';
 import { SheetBackground, SheetHandle } from './SheetChrome';
 import { SheetContainer } from './SheetHost';
+import { hideToast } from './toast';
 import { useBackButton } from './useBackButton';
 
 const MAX_HEIGHT_RATIO = 0.85;
@@ -57,6 +58,8 @@ function PresentedSheet({ isOpen, onClose, isDismissible = true, children }: Mod
     if (!isOpen) return;
     const modal = modalRef.current;
     Keyboard.dismiss();
+    // An earlier toast would cover the sheet's buttons.
+    hideToast();
     modal?.present();
     isPresentedRef.current = true;
     return () => {

@@ -23,7 +23,7 @@ export interface ToastContent {
   message: string;
   type?: keyof typeof TOAST_ICONS;
   action?: { label: string; onPress: () => void };
-  /** Stays until the user closes it or another toast replaces it. */
+  /** Stays until the user closes it, a sheet opens or another toast replaces it. */
   isPersistent?: boolean;
 }
 
@@ -36,6 +36,10 @@ export function showToast(content: ToastContent): void {
     visibilityTime: needsAttention ? LONG_DURATION_MS : DURATION_MS,
   });
   AccessibilityInfo.announceForAccessibility(content.message);
+}
+
+export function hideToast(): void {
+  Toast.hide();
 }
 
 function ToastCard({ message, type = 'success', action, isPersistent }: ToastContent) {
@@ -54,7 +58,7 @@ function ToastCard({ message, type = 'success', action, isPersistent }: ToastCon
             role="button"
             className="-me-2 min-h-11 justify-center px-2 active:opacity-60"
             onPress={() => {
-              Toast.hide();
+              hideToast();
               action.onPress();
             }}
           >
@@ -65,7 +69,7 @@ function ToastCard({ message, type = 'success', action, isPersistent }: ToastCon
         )}
         {isPersistent && (
           <View className="-me-3 -ms-2">
-            <IconButton icon="close" label="Dismiss" color="onFill" onPress={() => Toast.hide()} />
+            <IconButton icon="close" label="Dismiss" color="onFill" onPress={hideToast} />
           </View>
         )}
       </View>

@@ -74,6 +74,18 @@ test('one rejected name gives "Moved 3 of 4; 1 failed" and a list with its reaso
   expect(screen.getByText(/Backup isn’t indexed/)).toBeOnTheScreen();
 });
 
+test('opening a sheet hides the toast of a failed batch', async () => {
+  const app = await renderSelection(FILES, ALL_RESULTS);
+  app.disk.addVolume(OUTSIDE_PATH, { forbiddenNamePattern: /\?/ });
+  startTransfer(app, 'Move to…', OUTSIDE_PATH);
+  await screen.findByText('Moved 3 of 4; 1 failed');
+
+  pressButton('Trash');
+  await screen.findByRole('button', { name: 'Cancel' });
+
+  expect(screen.queryByText('Moved 3 of 4; 1 failed')).not.toBeOnTheScreen();
+});
+
 test('a full destination keeps the source and says why', async () => {
   const app = await renderSelection(FILES, ['Phone/a.txt']);
   app.disk.addVolume(OUTSIDE_PATH, { freeByteCount: 0 });
