@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
@@ -7,7 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useContainer } from '@/state';
 import { PaletteScope } from '@/theme';
-import { ActionButton, AllFilesAccessSheet, AppText, IconButton, ScreenFrame } from '@/ui';
+import {
+  ActionButton,
+  AllFilesAccessSheet,
+  AppText,
+  IconButton,
+  ScreenFrame,
+  SheetHost,
+} from '@/ui';
 
 import { SearchIllustration } from './components/SearchIllustration';
 import { useWelcomeActions } from './useWelcomeActions';
@@ -19,12 +25,12 @@ export function WelcomeScreen() {
   return (
     <PaletteScope paletteName="welcome">
       <StatusBar style="light" />
-      {/* A sheet renders inside its provider, so this one keeps it in the welcome palette. */}
-      <BottomSheetModalProvider>
+      {/* A sheet renders inside its host, so this one keeps it in the welcome palette. */}
+      <SheetHost>
         <ScreenFrame>
           <WelcomeContent />
         </ScreenFrame>
-      </BottomSheetModalProvider>
+      </SheetHost>
     </PaletteScope>
   );
 }

@@ -35,7 +35,9 @@ export function describeVolumeContents(volume: Volume, now: number): string {
   const fileCount = formatCount(volume.fileCount, 'file');
   if (volume.state === 'indexing') return `${fileCount} so far`;
   if (volume.lastSyncAt === null) return fileCount;
-  return `${fileCount} · Synced ${formatTimeOrDate(volume.lastSyncAt, now)}`;
+  // No-break spaces keep the time beside its label where the line wraps.
+  const syncText = `Synced ${formatTimeOrDate(volume.lastSyncAt, now)}`.replace(/ /g, '\u00a0');
+  return `${fileCount} · ${syncText}`;
 }
 
 export function describeSkippedDirectories({

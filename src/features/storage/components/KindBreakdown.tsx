@@ -45,17 +45,19 @@ function KindBar({ kinds, totalSize }: { kinds: readonly KindUsage[]; totalSize:
   const palette = usePalette();
   return (
     <View aria-hidden className="mx-4 my-3 h-5 flex-row gap-0.5 overflow-hidden rounded-tag">
-      {kinds.map(({ kind, size }) => (
-        <View
-          key={kind}
-          className="min-w-[3px] basis-0"
-          style={{
-            // Factors that add up to less than 1 would leave part of the bar empty.
-            flexGrow: (size / totalSize) * 100,
-            backgroundColor: palette[KIND_APPEARANCES[kind].color],
-          }}
-        />
-      ))}
+      {kinds
+        .filter(({ size }) => size > 0)
+        .map(({ kind, size }) => (
+          <View
+            key={kind}
+            className="min-w-[3px] basis-0"
+            style={{
+              // Factors that add up to less than 1 would leave part of the bar empty.
+              flexGrow: (size / totalSize) * 100,
+              backgroundColor: palette[KIND_APPEARANCES[kind].color],
+            }}
+          />
+        ))}
     </View>
   );
 }
