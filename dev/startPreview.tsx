@@ -47,7 +47,7 @@ export async function startPreview(options: LaunchOptions): Promise<void> {
   await Promise.all([acquireDeviceLock(), loadAsync(EMBEDDED_FONTS)]);
   const device = await createPreviewDevice(options);
   const container = createAppContainer(device.services);
-  const controls = createDeviceControls(device, () => container.runBackgroundSync());
+  const controls = createDeviceControls(device, container);
 
   if (isInsideFrame()) {
     mountElement(<ControlPanel device={device} controls={controls} />, getPanelElement());

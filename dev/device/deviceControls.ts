@@ -1,4 +1,5 @@
 import type { DirectoryListing, TrashOutcome } from '@/services';
+import type { AppContainer } from '@/state';
 import type { FakeServices } from '@test/fakes/fakeServices';
 
 import type { DeviceState } from './deviceState';
@@ -12,7 +13,7 @@ const DEFAULT_FILE_SIZE = 1200;
  */
 export function createDeviceControls(
   { fakes, store, storage, log }: PreviewDevice,
-  runBackgroundSync: () => Promise<unknown>,
+  container: Pick<AppContainer, 'runBackgroundSync' | 'reportCrash'>,
 ) {
   const { fileSource } = fakes;
   return {
@@ -32,12 +33,21 @@ export function createDeviceControls(
       fileSource.disk.removePath(path);
       storage.snapshots.scheduleSave(path);
     },
+    listPaths: (directoryPath: string) => fileSource.disk.listPaths(directoryPath),
     hasPath: (path: string) => fileSource.disk.hasPath(path),
     setListingStatus(path: string, status: DirectoryListing['status']) {
       fileSource.faults.setListingStatus(path, status);
     },
     failCalls(...parameters: Parameters<FakeServices['fileSource']['faults']['failCalls']>) {
       fileSource.faults.failCalls(...parameters);
+    },
+    /** Unplugs the drive when the copy after the next `copyCount` starts. */
+    unplugDriveAfterCopies(copyCount: number) {
+      let remainingCount = copyCount;
+      fileSource.faults.interceptCalls(({ method }) => {
+        if (method === 'copyFile' && remainingCount-- === 0)
+          store.setState({ isDriveConnected: false });
+      });
     },
     setTrashOutcome(outcome: TrashOutcome) {
       fileSource.trash.outcome = outcome;
@@ -47,9 +57,8 @@ export function createDeviceControls(
     },
     leaveAndReturn: () => fakes.appLifecycle.leaveAndReturn(),
     tapNotification: () => fakes.ongoingNotification.tapNotification(),
-    async runBackgroundSync() {
-      await runBackgroundSync();
-    },
+    runBackgroundSync: () => container.runBackgroundSync(),
+    crashApp: (message: string) => container.reportCrash(new Error(message)),
     getHandoffRecords: () => log.records.getState(),
     saveVolumes: () => storage.snapshots.saveChanges(),
   };

@@ -13,6 +13,8 @@ export interface DeviceState {
   isDriveConnected: boolean;
   isDiskSlow: boolean;
   isDiskFull: boolean;
+  /** Takes effect at the next launch, since the app counts its entries once. */
+  isIndexFull: boolean;
   hasShellApp: boolean;
   isNotificationVisible: boolean;
   /** By `root.uri`. */
@@ -27,6 +29,7 @@ const INITIAL_STATE: DeviceState = {
   isDriveConnected: false,
   isDiskSlow: false,
   isDiskFull: false,
+  isIndexFull: false,
   hasShellApp: false,
   isNotificationVisible: false,
   grants: {},

@@ -12,6 +12,7 @@ import { showDirectoryPicker } from '../system/DirectoryPickerScreen';
 import { createDragSource } from '../system/createDragSource';
 import { browserKeyValueStorage, createBrowserDatabaseProvider } from './browserPersistence';
 import { createDeviceStore, type DeviceState, type DeviceStore } from './deviceState';
+import { simulateFullIndex } from './fullIndex';
 import { createLoggingHandoff, HandoffLog } from './handoffLog';
 import { PreviewFileSource } from './previewFileSource';
 import { PreviewStorage } from './previewStorage';
@@ -101,7 +102,7 @@ export async function createPreviewDevice(options: LaunchOptions): Promise<Previ
     ...createLoggingHandoff(fakes, log),
     ...createPromptedAccess(fakes, store),
     createId: () => crypto.randomUUID(),
-    databases,
+    databases: store.getState().isIndexFull ? simulateFullIndex(databases) : databases,
     keyValueStorage: browserKeyValueStorage,
     thumbnails: storage,
     views: { DatePicker: DatePickerDialog, DragSource: createDragSource(log) },

@@ -6,6 +6,7 @@ import type { DeviceControls } from '../device/deviceControls';
 const LAUNCH_TIMEOUT_MS = 300_000;
 const INDEXING_TIMEOUT_MS = 180_000;
 const LONG_PRESS_DURATION_MS = 700;
+const CRASH_MESSAGE = 'Crash requested by the driver';
 
 type RemoteControls = {
   [Name in keyof DeviceControls]: (
@@ -39,7 +40,10 @@ export class PreviewSession {
     this.device = createRemoteControls(page);
     page.on('pageerror', (error) => this.consoleProblems.push(error.stack ?? error.message));
     page.on('console', (message) => {
-      if (['warning', 'error'].includes(message.type())) this.consoleProblems.push(message.text());
+      const isProblem = ['warning', 'error'].includes(message.type());
+      // React logs each error that reaches a boundary.
+      if (isProblem && !message.text().includes(CRASH_MESSAGE))
+        this.consoleProblems.push(message.text());
     });
   }
 
@@ -58,6 +62,20 @@ export class PreviewSession {
   async restartApp(): Promise<void> {
     await this.device.saveVolumes();
     await this.launchApp();
+  }
+
+  async crashApp(): Promise<void> {
+    await this.device.crashApp(CRASH_MESSAGE);
+    await this.waitForText('Something went wrong');
+  }
+
+  /** Plugs in the drive, allows access and waits until its files are in the index. */
+  async connectDrive(): Promise<void> {
+    await this.device.setDeviceState({ isDriveConnected: true });
+    await this.pressButton('Allow');
+    await this.typeQuery('"USB drive/Presentation/Handout.pdf"');
+    await this.page.getByTestId('result:USB drive/Presentation/Handout.pdf').waitFor();
+    await this.waitUntilIndexed();
   }
 
   /** From the welcome screen, picks the directory at canonical `path` and waits for its index. */
@@ -90,6 +108,13 @@ export class PreviewSession {
 
   async longPress(target: Locator): Promise<void> {
     await target.click({ delay: LONG_PRESS_DURATION_MS });
+  }
+
+  /** Waits for the results of `queryText` and selects every match. */
+  async selectAllMatches(queryText: string): Promise<void> {
+    await this.typeQuery(queryText);
+    await this.longPress(this.getResults().first());
+    await this.pressButton('Select all');
   }
 
   async waitForText(text: string | RegExp): Promise<void> {

@@ -75,6 +75,11 @@ export function ControlPanel(props: { device: PreviewDevice; controls: DeviceCon
             onChange={(isOn) => controls.setDeviceState({ [key]: isOn })}
           />
         ))}
+        <LabeledSwitch
+          label="Index limit reached"
+          isOn={state.isIndexFull}
+          onChange={(isIndexFull) => restartApp({ isIndexFull })}
+        />
       </section>
       <section>
         <h2>Events</h2>
@@ -85,6 +90,9 @@ export function ControlPanel(props: { device: PreviewDevice; controls: DeviceCon
           <button onClick={controls.revokeAccess}>Revoke access</button>
           <button disabled={!state.isNotificationVisible} onClick={controls.tapNotification}>
             Tap notification
+          </button>
+          <button onClick={() => controls.crashApp('Crash requested in the control panel')}>
+            Crash app
           </button>
           <button onClick={() => restartApp({})}>Restart app</button>
           <button onClick={resetDevice}>Reset device</button>

@@ -82,3 +82,14 @@ testPreview('a day chosen in the date picker becomes a modified: token', async (
   await preview.pressButton('OK');
   assert.match(await preview.page.getByLabel('Search files').inputValue(), /^modified:2026-05-11/);
 });
+
+testPreview(
+  '"Try again" on the crash screen returns to the query and its results',
+  async (preview) => {
+    await preview.indexDirectory(VOLUME_PATHS.samplePhone);
+    await preview.typeQuery('lease');
+    await preview.crashApp();
+    await preview.pressButton('Try again');
+    await expectResults(preview, [LEASE_PATH]);
+  },
+);

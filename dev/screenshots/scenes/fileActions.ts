@@ -12,19 +12,13 @@ async function openActionSheet(preview: PreviewSession, queryText: string): Prom
   await preview.waitForText('Copy path');
 }
 
-async function selectAllResults(preview: PreviewSession, queryText: string): Promise<void> {
-  await preview.typeQuery(queryText);
-  await preview.longPress(preview.getResults().first());
-  await preview.pressButton('Select all');
-}
-
 async function startTransfer(preview: PreviewSession, label: string): Promise<void> {
   await preview.device.queuePick(`${VOLUME_PATHS.samplePhone}/Backup`);
   await preview.pressButton(label);
 }
 
 async function moveWithFailures(preview: PreviewSession): Promise<void> {
-  await selectAllResults(preview, TRAVEL_QUERY);
+  await preview.selectAllMatches(TRAVEL_QUERY);
   const directoryPath = `${VOLUME_PATHS.samplePhone}/Documents/Travel`;
   await preview.device.removePath(`${directoryPath}/Lisbon itinerary.pdf`);
   await startTransfer(preview, 'Move to…');
@@ -58,7 +52,7 @@ function createSelectionScene(
   return {
     name: `actions-${name}`,
     async arrange(preview) {
-      await selectAllResults(preview, queryText);
+      await preview.selectAllMatches(queryText);
       await preview.pressButton(label);
       await preview.waitForText(expectedText);
     },
@@ -109,13 +103,13 @@ export default [
   },
   createSelectionScene('confirm-many', 'kind:videos size:>500mb', 'Trash', /items to trash\?/),
   createSelectionScene('confirm-mixed', '/Personal*/|Travel|Pictures/Beach', 'Trash', /and delete/),
-  { name: 'actions-selection', arrange: (preview) => selectAllResults(preview, TRAVEL_QUERY) },
+  { name: 'actions-selection', arrange: (preview) => preview.selectAllMatches(TRAVEL_QUERY) },
   createSelectionScene('toast-share-limit', 'kind:images', 'Share', /share up to/),
   createSelectionScene('toast-exported', TRAVEL_QUERY, 'Export CSV', /^Exported/),
   {
     name: 'actions-progress',
     async arrange(preview) {
-      await selectAllResults(preview, 'Documents/ ext:pdf size:>1mb');
+      await preview.selectAllMatches('Documents/ ext:pdf size:>1mb');
       await preview.device.setDeviceState({ isDiskSlow: true });
       await startTransfer(preview, 'Copy to…');
       await preview.waitForText(/^2 of /);
@@ -125,7 +119,7 @@ export default [
     name: 'actions-toast-outside-index',
     rootPath: `${VOLUME_PATHS.samplePhone}/Documents`,
     async arrange(preview) {
-      await selectAllResults(preview, TRAVEL_QUERY);
+      await preview.selectAllMatches(TRAVEL_QUERY);
       await startTransfer(preview, 'Move to…');
       await preview.waitForText(/left the results/);
     },
@@ -137,6 +131,17 @@ export default [
       await moveWithFailures(preview);
       await preview.pressButton('Details');
       await preview.waitForText('It no longer exists');
+    },
+  },
+  {
+    name: 'actions-toast-unplugged',
+    async arrange(preview) {
+      await preview.connectDrive();
+      await preview.selectAllMatches('Pictures/Lisbon/');
+      await preview.device.unplugDriveAfterCopies(3);
+      await preview.device.queuePick(`${VOLUME_PATHS.drive}/Backups`);
+      await preview.pressButton('Move to…');
+      await preview.waitForText(/^Moved 3 of/);
     },
   },
 ] satisfies Scene[];

@@ -127,4 +127,23 @@ export default [
       await preview.waitForText('Retry');
     },
   },
+  {
+    name: 'search-index-limit',
+    async arrange(preview) {
+      await preview.device.setDeviceState({ isIndexFull: true });
+      await preview.device.createFile(`${VOLUME_PATHS.samplePhone}/new.txt`);
+      await preview.restartApp();
+      await preview.waitForText('Index limit reached');
+    },
+  },
+  { name: 'search-crash', arrange: (preview) => preview.crashApp() },
+  {
+    name: 'search-no-matches-drive',
+    async arrange(preview) {
+      await preview.connectDrive();
+      await preview.typeQuery('handout');
+      await preview.device.setDeviceState({ isDriveConnected: false });
+      await preview.waitForText('(not connected)');
+    },
+  },
 ] satisfies Scene[];
