@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 
 import { usePalette, type ColorRole } from '@/theme';
 
@@ -11,7 +12,11 @@ interface AppIconProps {
 }
 
 /** Decorative: the control that holds it carries the label. */
-export function AppIcon({ name, size = 22, color = 'foregroundSecondary' }: AppIconProps) {
+export const AppIcon = memo(function AppIcon({
+  name,
+  size = 22,
+  color = 'foregroundSecondary',
+}: AppIconProps) {
   const palette = usePalette();
   return <Ionicons aria-hidden name={name} size={size} color={palette[color]} />;
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Platform, Text, type TextProps } from 'react-native';
 
 import {
@@ -22,7 +23,7 @@ export interface AppTextProps extends TextProps {
   isMonospace?: boolean;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   size = 'paragraph',
   color = 'foreground',
   weight,
@@ -46,4 +47,4 @@ export function AppText({
       ]}
     />
   );
-}
+});

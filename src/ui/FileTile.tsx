@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CORNER_RADII, usePalette, type TintedRole } from '@/theme';
@@ -41,7 +42,7 @@ interface FileTileProps {
 }
 
 /** The kind's icon on its tint, covered by the thumbnail once that has loaded. */
-export function FileTile({
+export const FileTile = memo(function FileTile({
   kind,
   extension = '',
   size = 40,
@@ -91,4 +92,4 @@ export function FileTile({
       ) : null}
     </View>
   );
-}
+});

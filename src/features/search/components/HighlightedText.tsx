@@ -28,7 +28,7 @@ export function HighlightedText({
   const highlightStyle = { color: usePalette().primary, fontFamily: FONT_FAMILIES.bold };
   // A line break would hide the rest of the text, and a plain space at either end takes no room.
   const singleLineText = text.replace(/\s/g, NO_BREAK_SPACE);
-  const parts: ReactNode[] = [prefix];
+  const parts: ReactNode[] = [];
   let offset = start;
 
   for (const range of ranges) {
@@ -43,11 +43,12 @@ export function HighlightedText({
     );
     offset = rangeEnd;
   }
-  parts.push(singleLineText.slice(offset, end));
+  const remainingText = singleLineText.slice(offset, end);
 
   return (
     <AppText numberOfLines={1} {...textProps}>
-      {parts.filter((part) => part !== '')}
+      {/* With a plain string as its child, the text skips a render that changes nothing. */}
+      {parts.length === 0 ? prefix + remainingText : [prefix, ...parts, remainingText]}
     </AppText>
   );
 }
