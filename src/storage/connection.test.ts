@@ -46,6 +46,13 @@ describe('migrations', () => {
     expect(await readValues(connect(provider, [CREATE_TABLE], true))).toEqual([1]);
   });
 
+  test('a migration that names a missing table rejects and keeps the file', async () => {
+    const provider = await createDatabase([CREATE_TABLE + INSERT_SECOND]);
+    const connection = connect(provider, [CREATE_TABLE, 'DELETE FROM absent;']);
+    await expect(readValues(connection)).rejects.toThrow('no such table');
+    expect(await readValues(connect(provider, [CREATE_TABLE]))).toEqual([1, 2]);
+  });
+
   test.each(['header', 'pages'])('a file with bad %s is replaced', async (part) => {
     const provider = await createDatabase([CREATE_TABLE + INSERT_SECOND]);
     provider.damageDatabase('user.db', part);

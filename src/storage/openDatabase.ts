@@ -1,6 +1,7 @@
 import type { Database, DatabaseProvider } from '@/services';
 
-import { isCorruptionError } from './databaseErrors';
+import { isCorruptionError, isDamagedFileError } from './databaseErrors';
+import { insertRecoveredTables, readUndamagedTables, selectUndamagedRows } from './rowRecovery';
 import type { DatabaseSchema } from './schemas';
 
 class NewerSchemaError extends Error {}
@@ -43,6 +44,30 @@ async function openAndMigrate(provider: DatabaseProvider, schema: DatabaseSchema
   }
 }
 
+async function readDamagedFile(provider: DatabaseProvider, { name }: DatabaseSchema) {
+  const database = await provider.openDatabase(name);
+  try {
+    // With this flag, SQLite reads a file that is shorter than its header says.
+    await selectUndamagedRows(database, 'PRAGMA writable_schema = ON');
+    const [row] = await selectUndamagedRows<{ user_version: number }>(
+      database,
+      'PRAGMA user_version',
+    );
+    return { version: row?.user_version ?? 0, tables: await readUndamagedTables(database) };
+  } finally {
+    await database.close();
+  }
+}
+
+/** Replaces a damaged file by one of the same schema version, with the rows that can be read. */
+async function recoverFile(provider: DatabaseProvider, schema: DatabaseSchema): Promise<void> {
+  const { version, tables } = await readDamagedFile(provider, schema);
+  await provider.deleteDatabase(schema.name);
+  const migrations = schema.migrations.slice(0, version);
+  const database = await openAndMigrate(provider, { ...schema, migrations });
+  await insertRecoveredTables(database, tables).finally(() => database.close());
+}
+
 /** Opens the database at the current schema version, and replaces a file that is of no use. */
 export async function openDatabase(
   provider: DatabaseProvider,
@@ -51,10 +76,13 @@ export async function openDatabase(
   try {
     return await openAndMigrate(provider, schema);
   } catch (error) {
-    const isReplaceable =
-      error instanceof NewerSchemaError ? schema.isRebuildable : isCorruptionError(error);
-    if (!isReplaceable) throw error;
-    await provider.deleteDatabase(schema.name);
+    if (schema.isRebuildable) {
+      if (!(error instanceof NewerSchemaError || isCorruptionError(error))) throw error;
+      await provider.deleteDatabase(schema.name);
+    } else {
+      if (!isDamagedFileError(error)) throw error;
+      await recoverFile(provider, schema);
+    }
     return openAndMigrate(provider, schema);
   }
 }

@@ -21,13 +21,16 @@ type VolumeRow = Omit<VolumeRecord, 'root'> & { rootJson: string };
 export function createVolumeRepository(connection: Connection): VolumeRepository {
   return {
     async readConfiguration() {
+      // SQLite does not detect damage inside a value, and one such row must not block the others.
       const volumeRows = await connection.selectRows<VolumeRow>(
         `SELECT id, display_name AS displayName, origin, uuid, root_json AS rootJson
-         FROM volumes ORDER BY position`,
+         FROM volumes WHERE json_valid(root_json) ORDER BY position`,
       );
       const exclusionRows = await connection.selectRows<ExcludedDirectory>(
         `SELECT volume_id AS volumeId, relative_path AS relativePath
-         FROM excluded_directories ORDER BY rowid`,
+         FROM excluded_directories
+         WHERE volume_id IN (SELECT value FROM json_each(?)) ORDER BY rowid`,
+        [JSON.stringify(volumeRows.map(({ id }) => id))],
       );
       return {
         volumes: volumeRows.map(({ displayName, rootJson, ...columns }) => ({

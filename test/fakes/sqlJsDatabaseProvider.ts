@@ -30,6 +30,8 @@ function selectRows<Row>(handle: SqlJsDatabase, sql: string, parameters: readonl
 class SqlJsFiles implements DatabaseProvider {
   private readonly fileContents = new Map<DatabaseName, Uint8Array>();
   private readonly openDatabases = new Map<DatabaseName, OpenDatabase>();
+  /** The files whose header is damaged, or counts more pages than they have. */
+  private readonly unexportableNames = new Set<DatabaseName>();
 
   async openDatabase(name: DatabaseName): Promise<Database> {
     sqlJsModule ??= initSqlJs();
@@ -46,18 +48,25 @@ class SqlJsFiles implements DatabaseProvider {
   async deleteDatabase(name: DatabaseName): Promise<void> {
     if (this.openDatabases.has(name)) throw new Error(`Cannot delete ${name} while it is open`);
     this.fileContents.delete(name);
+    this.unexportableNames.delete(name);
   }
 
   killConnections(): void {
     this.openDatabases.forEach((database, name) => this.closeHandle(name, database));
   }
 
-  damageDatabase(name: DatabaseName, part: 'header' | 'pages'): void {
+  damageBytes(name: DatabaseName, start: number, end?: number): void {
     const contents = this.fileContents.get(name);
     if (!contents || this.openDatabases.has(name)) {
       throw new Error(`${name} must exist and be closed before it is damaged`);
     }
-    contents.fill(GARBAGE_BYTE, part === 'header' ? 0 : PAGE_SIZE);
+    contents.fill(GARBAGE_BYTE, start, end);
+    if (start === 0) this.unexportableNames.add(name);
+  }
+
+  removeLastPage(name: DatabaseName): void {
+    this.fileContents.set(name, this.fileContents.get(name)!.slice(0, -PAGE_SIZE));
+    this.unexportableNames.add(name);
   }
 
   private createConnection(name: DatabaseName, database: OpenDatabase): Database {
@@ -85,7 +94,7 @@ class SqlJsFiles implements DatabaseProvider {
   private closeHandle(name: DatabaseName, { handle }: OpenDatabase): void {
     // `export` refuses a damaged header and an open transaction. The savepoint makes ROLLBACK
     // valid outside a transaction too.
-    if (this.fileContents.get(name)?.[0] !== GARBAGE_BYTE) {
+    if (!this.unexportableNames.has(name)) {
       handle.exec('SAVEPOINT closing; ROLLBACK');
       this.fileContents.set(name, handle.export());
     }
@@ -109,7 +118,16 @@ export class SqlJsDatabaseProvider extends FaultInjectingDatabaseProvider {
 
   /** `header` gives "file is not a database", `pages` "database disk image is malformed". */
   damageDatabase(name: DatabaseName, part: 'header' | 'pages' = 'header'): void {
-    this.files.damageDatabase(name, part);
+    this.files.damageBytes(name, part === 'header' ? 0 : PAGE_SIZE);
+  }
+
+  removeLastPage(name: DatabaseName): void {
+    this.files.removeLastPage(name);
+  }
+
+  /** `pageNumber` counts from 1, as in SQLite. */
+  damagePage(name: DatabaseName, pageNumber: number): void {
+    this.files.damageBytes(name, (pageNumber - 1) * PAGE_SIZE, pageNumber * PAGE_SIZE);
   }
 }
 
