@@ -38,6 +38,7 @@ function createOperations(fileSource, sourcePath, destinationPath) {
       if (relativePath !== null) reports.push(`added ${relativePath}`);
       return relativePath !== null;
     },
+    syncPossibleAncestors: () => false,
   });
 
   /** A trailing `/` marks a directory. An object is taken as the entry itself. */
@@ -68,6 +69,7 @@ function createOperations(fileSource, sourcePath, destinationPath) {
   const executePlan = (plan) => removeEntries(context, plan, control);
 
   return {
+    context,
     fileSource,
     appLifecycle,
     root,

@@ -16,7 +16,7 @@ export function verifyEntries(
   });
 }
 
-/** Also downloads each iCloud placeholder, before the contents are handed to another app. */
+/** Also downloads each placeholder and dataless file, before the contents are handed to another app. */
 export function prepareEntries(
   context: OperationContext,
   entries: readonly FileEntry[],

@@ -85,18 +85,19 @@ function waitForDownload(
   });
 }
 
-/** Returns the entry at `location` with its content, downloading it if `found` is its placeholder. */
-export async function downloadIfPlaceholder(
+/** Returns the entry at `location`, downloaded first if `found` is a placeholder or dataless. */
+export async function downloadIfRemote(
   fileSource: FileSource,
   location: FileLocation,
   found: LiveEntry,
   cancellation: CancellationToken,
 ): Promise<LiveEntry> {
-  if (found.location.relativePath === location.relativePath) return found;
+  const isPlaceholder = found.location.relativePath !== location.relativePath;
+  if (!isPlaceholder && !found.stat.isDataless) return found;
   await waitForDownload(fileSource, location, cancellation);
   const stat = await fileSource.statEntry(location);
-  if (stat !== null) return { location, stat };
-  throw new OperationError('notDownloaded', `"${location.relativePath}" is still a placeholder.`);
+  if (stat !== null && !stat.isDataless) return { location, stat };
+  throw new OperationError('notDownloaded', `"${location.relativePath}" has no local content.`);
 }
 
 /** Verifies `entry` and makes its content available, as opening, sharing and copying need. */
@@ -106,7 +107,7 @@ export async function prepareEntry(
   cancellation: CancellationToken,
 ): Promise<LiveEntry> {
   const found = await verifyEntry(context, entry);
-  const liveEntry = await downloadIfPlaceholder(context.fileSource, entry, found, cancellation);
+  const liveEntry = await downloadIfRemote(context.fileSource, entry, found, cancellation);
   if (liveEntry !== found) {
     await context.reporter.reportAddition(getParentLocation(entry), liveEntry.stat);
   }

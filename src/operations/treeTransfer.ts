@@ -12,7 +12,7 @@ import {
   removeEmptyDirectory,
   type DirectoryTree,
 } from './directoryTree';
-import { downloadIfPlaceholder, findLiveEntry, type LiveEntry } from './liveEntry';
+import { downloadIfRemote, findLiveEntry, type LiveEntry } from './liveEntry';
 import { TargetDirectory } from './targetDirectory';
 import { createVerifiedCopy, removeCopiedSource } from './verifiedCopy';
 
@@ -35,7 +35,7 @@ async function prepareFile(
   cancellation: CancellationToken,
 ): Promise<LiveEntry> {
   const found = await findLiveEntry(fileSource, location);
-  return downloadIfPlaceholder(fileSource, location, found, cancellation);
+  return downloadIfRemote(fileSource, location, found, cancellation);
 }
 
 /** A placeholder that is renamed out of iCloud no longer leads to its content. */

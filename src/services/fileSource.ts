@@ -13,6 +13,8 @@ export interface EntryStat {
   /** In whole milliseconds since the epoch. 0 means unknown. */
   modifiedAt: number;
   documentId?: string;
+  /** From `statEntry` only: a cloud file under its own name whose content is not on the device. */
+  isDataless?: boolean;
 }
 
 export interface DirectoryListing {
@@ -55,7 +57,7 @@ export interface FileSource {
   renameEntry(location: FileLocation, name: string): Promise<EntryStat>;
   /** Removes a file, a link or an empty directory. */
   removeEntry(location: FileLocation): Promise<void>;
-  /** Replaces an iCloud placeholder by its file. `location` has the name once downloaded. */
+  /** Downloads a dataless file or a placeholder. `location` has the name once downloaded. */
   downloadFile(location: FileLocation): Promise<void>;
   /** For each location, whether the system trash is expected to take it. */
   getTrashSupport(locations: readonly FileLocation[]): Promise<boolean[]>;
