@@ -60,6 +60,17 @@ test('a directory that is reported again is synced again', async () => {
   expect(indexer.listPaths()).toEqual(['Docs/Tax', 'Docs/Tax/b.pdf']);
 });
 
+test.each([
+  ['whose grant is revoked', ({ services }, root) => services.fileSource.revokeAccess(root)],
+  ['that is unreadable', ({ faults }) => faults.setListingStatus(`${ROOT_PATH}/Tax`, 'denied')],
+])('a directory %s keeps its descendants when it is reported again', async (_, injectFault) => {
+  const indexer = await indexFiles(['Tax/a.pdf']);
+  injectFault(indexer, indexer.getVolume().root);
+  const stat = indexer.disk.getStat(`${ROOT_PATH}/Tax`);
+  await indexer.manager.reportAddition(locatePath(indexer, 'Docs'), stat);
+  expect(indexer.listPaths()).toEqual(['Docs/Tax', 'Docs/Tax/a.pdf']);
+});
+
 test('a report that cannot be written resolves and sets the problem', async () => {
   const indexer = await indexFiles(['a.txt']);
   indexer.services.databases.isDiskFull = true;

@@ -7,11 +7,12 @@ import type { VolumeRecord } from '@/storage';
 
 import { getIndexRules, type IndexingContext } from './context';
 import { createDirectoryDiff, createIndexedEntry, isPathSegment } from './directoryDiff';
+import { canBeNested } from './indexRules';
 import { isVolumeEnabled, updateRuntime } from './indexState';
 import { createRemovalDiff } from './pruning';
 import type { SyncScheduler } from './syncScheduler';
 import { Traversal } from './traversal';
-import type { FileChangeReporter } from './types';
+import type { FileChangeReporter, RemovedLocation } from './types';
 
 /** A path within an indexed volume. */
 interface VolumeLocation extends FileLocation {
@@ -28,15 +29,16 @@ export class ChangeReporter implements FileChangeReporter {
     private readonly scheduler: SyncScheduler,
   ) {}
 
-  async reportRemoval(location: FileLocation): Promise<void> {
+  async reportRemoval(location: RemovedLocation): Promise<void> {
     const removedPath = getCanonicalPath(location);
     const parent = this.findVolumeLocation(getParentPath(removedPath));
     // A removed root loses its access, which its next sync finds.
-    if (
-      this.listRoots().some(({ root }) => getRelativePath(removedPath, root.canonicalPath) !== null)
-    ) {
-      this.scheduler.restartSyncs();
-    }
+    const mayContainRoot = this.listRoots().some(
+      ({ root }) =>
+        getRelativePath(removedPath, root.canonicalPath) !== null ||
+        (location.isDirectory && canBeNested(location.root, root)),
+    );
+    if (mayContainRoot) this.scheduler.restartSyncs();
     if (!parent) return;
     const volumeId = parent.volume.id;
     const path = joinPath(parent.relativePath, getBaseName(removedPath));
@@ -47,7 +49,9 @@ export class ChangeReporter implements FileChangeReporter {
   }
 
   async reportAddition(parentLocation: FileLocation, child: EntryStat): Promise<boolean> {
-    const parent = this.findVolumeLocation(getCanonicalPath(parentLocation));
+    const parent =
+      this.findVolumeLocation(getCanonicalPath(parentLocation)) ??
+      (await this.findByDocumentId(parentLocation));
     if (!parent) return false;
     const rules = getIndexRules(this.context, parent.volume);
     if (!rules.includesContents(parent.relativePath)) return false;
@@ -62,6 +66,12 @@ export class ChangeReporter implements FileChangeReporter {
       else this.scheduler.handleFailure(error, parent.volume.id);
     }
     return true;
+  }
+
+  syncPossibleAncestors(pickedRoot: RootDirectory): boolean {
+    const hasPossibleAncestor = this.listRoots().some(({ root }) => canBeNested(root, pickedRoot));
+    if (hasPossibleAncestor) this.scheduler.restartSyncs();
+    return hasPossibleAncestor;
   }
 
   private listRoots(): { volume: VolumeRecord; root: RootDirectory }[] {
@@ -83,6 +93,22 @@ export class ChangeReporter implements FileChangeReporter {
       .sort((left, right) => left.relativePath.length - right.relativePath.length)[0];
   }
 
+  /** Finds a separately picked root among the stored directories of its provider's volumes. */
+  private async findByDocumentId(location: FileLocation): Promise<VolumeLocation | undefined> {
+    for (const { volume, root } of this.listRoots()) {
+      if (!canBeNested(root, location.root)) continue;
+      const [path] = await this.context.storage.entries
+        .findDirectoryPaths(volume.id, location.root.documentId!)
+        .catch((error) => {
+          this.scheduler.handleFailure(error, volume.id);
+          return [];
+        });
+      if (path === undefined) continue;
+      return { volume, root, relativePath: joinPath(path, location.relativePath) };
+    }
+    return undefined;
+  }
+
   /** A destination that was just created in the system picker is not indexed yet. */
   private async findMissingAncestor({ volume, relativePath }: VolumeLocation) {
     let missingPath: string | null = null;
@@ -100,16 +126,25 @@ export class ChangeReporter implements FileChangeReporter {
     await this.addEntry(parent, createIndexedEntry(stat));
   }
 
-  /** Replaces whatever is indexed under the entry's name, and lists a directory's descendants. */
+  /**
+   * Replaces whatever is indexed under the entry's name, and lists a directory's descendants. A
+   * directory that is stored already keeps its descendants, since that listing may fail.
+   */
   private async addEntry(parent: VolumeLocation, entry: IndexedEntry): Promise<void> {
-    const { state, writer, reportLog } = this.context;
+    const { state, storage, writer, reportLog } = this.context;
     const { volume, root } = parent;
     const relativePath = joinPath(parent.relativePath, entry.name);
     reportLog.recordPath(volume.id, relativePath);
-    const diff = createDirectoryDiff(parent.relativePath, {
-      removedNames: [entry.name],
-      addedEntries: [entry],
-    });
+    // A write that is under way may still change what is stored at `relativePath`.
+    await writer.waitUntilIdle();
+    const isStoredDirectory =
+      entry.isDirectory && (await storage.entries.hasDirectory(volume.id, relativePath));
+    const diff = createDirectoryDiff(
+      parent.relativePath,
+      isStoredDirectory
+        ? { updatedEntries: [entry] }
+        : { removedNames: [entry.name], addedEntries: [entry] },
+    );
     let { isLimitReached } = await writer.writeDiffs(volume.id, () => [diff]);
     if (entry.isDirectory && !isLimitReached) {
       isLimitReached = await reportLog.collectDuring(volume.id, async (reportedPaths) => {

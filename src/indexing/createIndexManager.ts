@@ -80,5 +80,6 @@ export function createIndexManager(options: IndexManagerOptions): IndexManager {
     reportRemoval: (location) => lifecycle.runWhenLoaded(() => reporter.reportRemoval(location)),
     reportAddition: (parent, child) =>
       lifecycle.runWhenLoaded(() => reporter.reportAddition(parent, child)),
+    syncPossibleAncestors: (root) => reporter.syncPossibleAncestors(root),
   };
 }

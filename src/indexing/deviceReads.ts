@@ -50,3 +50,16 @@ export async function listIncludedDirectories(
       listings[includedDirectories.indexOf(directory)] ?? { status: 'complete', children: [] },
   );
 }
+
+/** False if `location` exists, and if the check fails. */
+export async function isKnownAbsent(
+  fileSource: FileSource,
+  location: FileLocation,
+): Promise<boolean> {
+  try {
+    return (await fileSource.statEntry(location)) === null;
+  } catch (error) {
+    if (!(error instanceof FileSourceError)) throw error;
+    return false;
+  }
+}

@@ -1,5 +1,6 @@
 import { getRelativePath, joinPath } from '@/lib/path';
 import type { IndexedEntry } from '@/model/fileEntry';
+import { isSameProvider, type RootDirectory } from '@/model/fileLocation';
 import type { Settings } from '@/model/settings';
 import { TEMPORARY_NAME_PREFIX } from '@/model/temporaryName';
 import type { VolumeConfiguration, VolumeRecord } from '@/storage';
@@ -17,7 +18,10 @@ export type IncludeSettings = Pick<Settings, 'includeHidden' | 'includePackages'
 /** What belongs in the index of one volume. Paths are relative to its root. */
 export interface IndexRules {
   /** Assumes that `includesContents(directoryPath)` holds. */
-  includesChild(directoryPath: string, child: Pick<IndexedEntry, 'name' | 'isDirectory'>): boolean;
+  includesChild(
+    directoryPath: string,
+    child: Pick<IndexedEntry, 'name' | 'isDirectory' | 'documentId'>,
+  ): boolean;
   /** False for a directory that is, or lies inside, a package or a directory that is left out. */
   includesContents(directoryPath: string): boolean;
 }
@@ -38,12 +42,33 @@ export function listExcludedPaths(
     .concat(nestedRootPaths);
 }
 
+/** True for two roots of one provider with opaque ids, whose paths do not show their nesting. */
+export function canBeNested(left: RootDirectory, right: RootDirectory): boolean {
+  return (
+    left.documentId !== undefined &&
+    right.documentId !== undefined &&
+    left.documentId !== right.documentId &&
+    isSameProvider(left, right)
+  );
+}
+
+/** The document ids of the other roots that may lie inside this one. */
+export function listExcludedDocumentIds(
+  { root }: VolumeRecord,
+  { volumes }: VolumeConfiguration,
+): string[] {
+  return volumes.flatMap((other) =>
+    root && other.root && canBeNested(root, other.root) ? other.root.documentId! : [],
+  );
+}
+
 export function createIndexRules(
   volume: VolumeRecord,
   configuration: VolumeConfiguration,
   { includeHidden, includePackages }: IncludeSettings,
 ): IndexRules {
   const excludedPaths = new Set(listExcludedPaths(volume, configuration));
+  const excludedDocumentIds = new Set(listExcludedDocumentIds(volume, configuration));
   const rootPath = volume.root?.canonicalPath ?? '';
 
   function includesDotName(name: string): boolean {
@@ -56,9 +81,12 @@ export function createIndexRules(
     return PACKAGE_NAME.test(name) && !ANDROID_APPLICATION_DIRECTORY.test(joinPath(rootPath, path));
   }
 
-  const includesChild: IndexRules['includesChild'] = (directoryPath, { name, isDirectory }) => {
+  const includesChild: IndexRules['includesChild'] = (directoryPath, child) => {
+    const { name, isDirectory, documentId } = child;
     if (name[0] === '.' && !includesDotName(name)) return false;
-    return !(isDirectory && excludedPaths.has(joinPath(directoryPath, name)));
+    if (!isDirectory) return true;
+    if (documentId !== undefined && excludedDocumentIds.has(documentId)) return false;
+    return !excludedPaths.has(joinPath(directoryPath, name));
   };
 
   function includesContents(directoryPath: string): boolean {

@@ -1,12 +1,12 @@
 import type { SearchIndexWriter } from '@/engine/types';
 import { getBaseName, getParentPath, joinPath } from '@/lib/path';
 import type { Task } from '@/lib/task';
-import type { VolumeRecord } from '@/storage';
+import type { VolumeConfiguration, VolumeRecord } from '@/storage';
 
 import { getIndexRules, type IndexingContext } from './context';
 import { splitIntoChunks } from './diffChunks';
 import { createDirectoryDiff, ENTRIES_PER_YIELD, type DirectoryDiff } from './directoryDiff';
-import type { IndexRules } from './indexRules';
+import { listExcludedDocumentIds, listExcludedPaths, type IndexRules } from './indexRules';
 
 export function createRemovalDiff(path: string): DirectoryDiff {
   return createDirectoryDiff(getParentPath(path), { removedNames: [getBaseName(path)] });
@@ -47,5 +47,26 @@ export async function pruneExcludedEntries(
   );
   for (const chunk of splitIntoChunks(diffs)) {
     await context.writer.writeDiffs(volume.id, () => (isCancelled() ? [] : chunk));
+  }
+}
+
+/** Removes the directories that are excluded or nested roots since `previousConfiguration`. */
+export async function removeExcludedDirectories(
+  { state, storage, writer }: IndexingContext,
+  previousConfiguration: VolumeConfiguration,
+): Promise<void> {
+  const { configuration } = state.getState();
+  for (const volume of configuration.volumes) {
+    const previousPaths = listExcludedPaths(volume, previousConfiguration);
+    const paths = listExcludedPaths(volume, configuration).filter(
+      (path) => !previousPaths.includes(path),
+    );
+    for (const documentId of listExcludedDocumentIds(volume, configuration)) {
+      paths.push(...(await storage.entries.findDirectoryPaths(volume.id, documentId)));
+    }
+    for (const path of paths) {
+      if (!(await storage.entries.hasDirectory(volume.id, path))) continue;
+      await writer.writeDiffs(volume.id, () => [createRemovalDiff(path)]);
+    }
   }
 }

@@ -8,7 +8,7 @@ import type { AccessStatus, DirectoryListing } from '@/services';
 import type { StoredDirectory, VolumeRecord } from '@/storage';
 
 import { getIndexRules, type IndexingContext } from './context';
-import { checkVolumeAccess, listIncludedDirectories } from './deviceReads';
+import { checkVolumeAccess, isKnownAbsent, listIncludedDirectories } from './deviceReads';
 import { splitIntoChunks } from './diffChunks';
 import { diffDirectory, ENTRIES_PER_YIELD, type DirectoryDiff } from './directoryDiff';
 import { DirectoryQueue, type DirectoryPriority } from './directoryQueue';
@@ -87,7 +87,14 @@ export class Traversal {
       ({ status }) => status !== 'missing',
     ).length;
 
-    for (const chunk of splitIntoChunks(diffs)) await this.writeChunk(chunk);
+    const confirmedDiffs: DirectoryDiff[] = [];
+    for (let i = 0; i < diffs.length && !this.isInterrupted; i++) {
+      const isEmpty = listings[i]!.children.length === 0;
+      if (isEmpty && !(await this.confirmEmptyListing(diffs[i]!))) this.skippedDirectoryCount++;
+      else confirmedDiffs.push(diffs[i]!);
+    }
+
+    for (const chunk of splitIntoChunks(confirmedDiffs)) await this.writeChunk(chunk);
     const listedPaths = paths.filter((path) => this.pendingPaths.delete(path));
     if (listedPaths.length > 0 && !this.isInterrupted) {
       await storage.syncs.markDirectoriesListed(volume.id, listedPaths);
@@ -117,6 +124,17 @@ export class Traversal {
       }
     }
     return diffs;
+  }
+
+  /**
+   * Android's storage provider lists a directory that it cannot read as empty, so one indexed child
+   * has to be absent too. It is looked up by path, because a document id can outlast a move.
+   */
+  private async confirmEmptyListing(diff: DirectoryDiff): Promise<boolean> {
+    const [name] = diff.removedNames;
+    if (name === undefined || !this.rules.includesContents(diff.directoryPath)) return true;
+    const child = { root: this.options.root, relativePath: joinPath(diff.directoryPath, name) };
+    return isKnownAbsent(this.context.services.fileSource, child);
   }
 
   private async writeChunk(chunk: readonly DirectoryDiff[]): Promise<void> {

@@ -33,12 +33,19 @@ export interface IndexStatus {
   changeCount: number;
 }
 
+export type RemovedLocation = FileLocation & { isDirectory: boolean };
+
 /** How a file operation tells the index what it did. Locations may be under any granted root. */
 export interface FileChangeReporter {
   /** Removes the entry and its descendants. */
-  reportRemoval(location: FileLocation): Promise<void>;
-  /** Adds the entry, and a directory's descendants. False if it lies outside every indexed root. */
+  reportRemoval(location: RemovedLocation): Promise<void>;
+  /** Adds the entry, and a directory's descendants. False if `parent` is not found in the index. */
   reportAddition(parent: FileLocation, child: EntryStat): Promise<boolean>;
+  /**
+   * With opaque document ids, only a traversal shows whether an indexed root holds `root`. Starts
+   * a sync if one may, and returns whether it did.
+   */
+  syncPossibleAncestors(root: RootDirectory): boolean;
 }
 
 export type RootChangeOutcome =

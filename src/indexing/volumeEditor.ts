@@ -6,9 +6,8 @@ import type { VolumeConfiguration, VolumeRecord } from '@/storage';
 
 import type { IndexingContext } from './context';
 import { createDisplayName } from './displayName';
-import { listExcludedPaths } from './indexRules';
 import { findVolume, getRuntime, isVolumeEnabled, updateRuntime } from './indexState';
-import { createRemovalDiff } from './pruning';
+import { removeExcludedDirectories } from './pruning';
 import { planRootAddition, withoutVolume, withVolume, type NewVolume } from './rootPlanning';
 import type { SyncScheduler } from './syncScheduler';
 import type { RootChangeOutcome } from './types';
@@ -134,22 +133,10 @@ export class VolumeEditor {
     const indexUpdate = writer.updateVolumes();
     this.scheduler.restartSyncs();
     await indexUpdate
-      .then(() => this.removeExcludedDirectories(previousConfiguration))
+      .then(() => removeExcludedDirectories(this.context, previousConfiguration))
       .catch((error) => this.scheduler.handleFailure(error));
     publisher.publishStatus();
     await this.releaseUnusedGrants(previousConfiguration.volumes);
-  }
-
-  private async removeExcludedDirectories(previous: VolumeConfiguration): Promise<void> {
-    const { storage, writer } = this.context;
-    for (const volume of this.configuration.volumes) {
-      const previousPaths = listExcludedPaths(volume, previous);
-      for (const path of listExcludedPaths(volume, this.configuration)) {
-        if (previousPaths.includes(path)) continue;
-        if (!(await storage.entries.hasDirectory(volume.id, path))) continue;
-        await writer.writeDiffs(volume.id, () => [createRemovalDiff(path)]);
-      }
-    }
   }
 
   private async releaseUnusedGrants(

@@ -14,6 +14,8 @@ export interface RootDirectory {
   canonicalPath: string;
   /** Null where the provider exposes no file system path. */
   fileSystemPath: string | null;
+  /** Present where the provider's ids are opaque. It identifies this root inside another root. */
+  documentId?: string;
 }
 
 export interface FileLocation {

@@ -37,6 +37,8 @@ export interface TransferResult extends BatchResult {
   unchangedCount: number;
   /** True if something arrived where the index does not reach. */
   isOutsideIndex: boolean;
+  /** True where only the sync that has started can tell. `isOutsideIndex` is then false. */
+  mayBeOutsideIndex: boolean;
 }
 
 /** Calls `onCreated` for the entry's counterpart in `destination`, also after a partial failure. */
@@ -95,10 +97,10 @@ export async function transferEntries(
   const destinationPath = getCanonicalPath(destination);
   let targetDirectory: Promise<TargetDirectory> | undefined;
   let unchangedCount = 0;
-  let isOutsideIndex = false;
+  let hasUnindexedEntry = false;
 
   async function reportCreated(created: EntryStat): Promise<void> {
-    if (!(await reporter.reportAddition(destination, created))) isOutsideIndex = true;
+    if (!(await reporter.reportAddition(destination, created))) hasUnindexedEntry = true;
   }
 
   const result = await runBatch(
@@ -121,5 +123,7 @@ export async function transferEntries(
       else await transferEntry({ context, mode, item }, directory, reportCreated);
     },
   );
-  return { ...result, unchangedCount, isOutsideIndex };
+  const mayBeOutsideIndex = hasUnindexedEntry && reporter.syncPossibleAncestors(destination.root);
+  const isOutsideIndex = hasUnindexedEntry && !mayBeOutsideIndex;
+  return { ...result, unchangedCount, isOutsideIndex, mayBeOutsideIndex };
 }

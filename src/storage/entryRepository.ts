@@ -3,7 +3,7 @@ import type { DirectoryChange } from '@/model/fileEntry';
 import type { Connection } from './connection';
 import { readEntryPage, type EntryCursor, type EntryPage } from './entryPages';
 import { writeEntryChanges } from './entryWrites';
-import { encodeSqlText } from './sqlText';
+import { decodeSqlText, encodeSqlText } from './sqlText';
 
 export interface EntryRepository {
   /** Stores the changes of one volume in one transaction. Returns those that took effect. */
@@ -13,6 +13,8 @@ export interface EntryRepository {
   /** Counts the files and directories of all volumes, in time linear in their number. */
   countEntries(): Promise<number>;
   hasDirectory(volumeId: string, path: string): Promise<boolean>;
+  /** The paths of the directories that have `documentId`, by a scan of the volume's directories. */
+  findDirectoryPaths(volumeId: string, documentId: string): Promise<string[]>;
 }
 
 const INCREMENT_REVISION = 'UPDATE revisions SET index_revision = index_revision + 1';
@@ -52,6 +54,14 @@ export function createEntryRepository(connection: Connection): EntryRepository {
         [volumeId, encodeSqlText(path)],
       );
       return rows.length > 0;
+    },
+
+    async findDirectoryPaths(volumeId, documentId) {
+      const rows = await connection.selectRows<{ path: string }>(
+        'SELECT path FROM directories WHERE volume_id = ? AND document_id = ?',
+        [volumeId, encodeSqlText(documentId)],
+      );
+      return rows.map(({ path }) => decodeSqlText(path));
     },
   };
 }

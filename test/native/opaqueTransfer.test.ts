@@ -4,7 +4,11 @@ import { createOperationContext, transferEntries } from '@/operations';
 import { createAndroidDevice, createEntry } from './devices';
 import { OPAQUE_PATH } from './fakeAndroidFileAccess';
 
-const reporter = { reportRemoval: async () => {}, reportAddition: async () => false };
+const reporter = {
+  reportRemoval: async () => {},
+  reportAddition: async () => false,
+  syncPossibleAncestors: () => false,
+};
 
 let device, writeSpies;
 

@@ -91,7 +91,8 @@ export class StorageLayout {
     // Many providers use paths as ids, and those nest as canonical paths have to.
     const idSegments = tree.treeId.split('/').filter((segment) => segment !== '');
     const canonicalPath = fileSystemPath ?? ['/documents', tree.authority, ...idSegments].join('/');
-    return { uri: treeUri, name, canonicalPath, fileSystemPath };
+    const root = { uri: treeUri, name, canonicalPath, fileSystemPath };
+    return hasDerivedDocumentIds(root) ? root : { ...root, documentId: tree.treeId };
   }
 
   /** Null for a location that only its provider can place. */

@@ -17,15 +17,18 @@ export function describeIncompleteBatch(pastVerb: string, result: BatchResult): 
 
 export function describeTransfer(
   mode: TransferMode,
-  { succeededCount, unchangedCount, isOutsideIndex }: TransferResult,
+  { succeededCount, unchangedCount, isOutsideIndex, mayBeOutsideIndex }: TransferResult,
   destinationName: string,
 ): string {
   const changedCount = succeededCount - unchangedCount;
   if (changedCount === 0) return `Already in ${destinationName}`;
   const summary = `${TRANSFER_VERBS[mode].past} ${formatCount(changedCount, 'item')}`;
+  const pronoun = changedCount === 1 ? 'it' : 'they';
+  if (mayBeOutsideIndex) {
+    return `${summary} to ${destinationName}; ${pronoun} will show in results only if that folder is indexed`;
+  }
   if (!isOutsideIndex) return `${summary} to ${destinationName}`;
   if (mode === 'copy') return `${summary} to ${destinationName}, which isn’t indexed`;
-  const pronoun = changedCount === 1 ? 'it' : 'they';
   return `${summary} outside the indexed folders, so ${pronoun} left the results`;
 }
 
