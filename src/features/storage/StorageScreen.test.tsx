@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import { renderIndexedApp, ROOT_PATH } from '@test/renderApp';
 import { getResultPaths, pressButton } from '@test/searchScreen';
-import { syncVolumes } from '@test/settingsScreen';
+import { connectUsbVolume, syncVolumes } from '@test/settingsScreen';
 
 const MEGABYTE = 1024 ** 2;
 const FILES = {
@@ -12,8 +12,8 @@ const FILES = {
   'My docs/scan.pdf': { size: 50 * MEGABYTE, modifiedAt: 1000 },
 };
 
-async function renderStorage() {
-  const app = await renderIndexedApp(FILES);
+async function renderStorage(options = {}) {
+  const app = await renderIndexedApp(FILES, options);
   pressButton('Storage');
   await screen.findByText('Largest files');
   return app;
@@ -32,6 +32,16 @@ test('says that the system trash still takes space', async () => {
   await renderStorage();
 
   expect(screen.getByText(/system trash.*still take space/)).toBeOnTheScreen();
+});
+
+test('a connected external volume adds to the total, and a note says so', async () => {
+  const app = await renderStorage({ platform: 'android' });
+
+  connectUsbVolume(app, { 'backup.zip': { size: 50 * MEGABYTE } });
+  await syncVolumes(app);
+
+  expect(await screen.findByText('800 MB')).toBeOnTheScreen();
+  expect(screen.getByText(/^Includes connected drives/)).toBeOnTheScreen();
 });
 
 test.each([

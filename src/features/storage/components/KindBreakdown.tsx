@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import type { StorageSummary } from '@/engine/insights';
 import { formatCount, formatSize } from '@/lib/format';
 import type { FileKind } from '@/model/fileKind';
+import { useIndexStatus } from '@/state';
 import { usePalette } from '@/theme';
 import { AppIcon, AppText, GroupedSection, KIND_APPEARANCES } from '@/ui';
 
@@ -21,10 +22,22 @@ const KIND_LABELS: Record<FileKind, string> = {
   other: 'Other',
 };
 
+const TRASH_NOTE =
+  'Items in the system trash aren’t counted here, and still take space until you empty it.';
+
 export function KindBreakdown({ summary }: { summary: StorageSummary }) {
   const { size, fileCount, kinds } = summary;
+  const includesExternalVolume = useIndexStatus(({ volumes }) =>
+    volumes.some(
+      (volume) =>
+        volume.origin === 'external' && volume.state !== 'disconnected' && volume.fileCount > 0,
+    ),
+  );
+
   return (
-    <GroupedSection footer="Items in the system trash aren’t counted here, and still take space until you empty it.">
+    <GroupedSection
+      footer={includesExternalVolume ? `Includes connected drives. ${TRASH_NOTE}` : TRASH_NOTE}
+    >
       <View className="pb-2">
         <View accessible className="flex-row flex-wrap items-baseline gap-x-2 px-4 pt-4">
           <AppText size="heading">{formatSize(size)}</AppText>
