@@ -49,7 +49,8 @@ function ToastCard({ message, type = 'success', action, isPersistent }: ToastCon
         className="min-h-12 flex-row items-center gap-3 rounded-block bg-foreground px-4"
         style={{ boxShadow: FLOATING_SHADOW }}
       >
-        <AppIcon name={TOAST_ICONS[type]} size={20} color="onFill" />
+        {/* Beside two buttons, the icon would push the message onto a third line. */}
+        {!isPersistent && <AppIcon name={TOAST_ICONS[type]} size={20} color="onFill" />}
         <AppText size="label" color="onFill" className="flex-1 py-3">
           {message}
         </AppText>
