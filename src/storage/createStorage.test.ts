@@ -91,6 +91,15 @@ describe('the snapshot', () => {
     expect(await storage.snapshots.readSnapshot()).toEqual(parts);
   });
 
+  test('parts that fill several pages come back complete and in order', async () => {
+    const largeParts = [700_000, 10, 3_000_000, 0, 700_000].map((length, position) => ({
+      key: `part ${position}`,
+      data: 'x'.repeat(length),
+    }));
+    await storage.snapshots.replaceSnapshot(largeParts);
+    expect(await storage.snapshots.readSnapshot()).toEqual(largeParts);
+  });
+
   test.each([
     ['writeChanges', () => writeChanges(createChange('', [createEntry('a')]))],
     ['deleteVolume', () => storage.entries.deleteVolume('volume')],

@@ -3,6 +3,9 @@ import type { SnapshotPart } from '@/engine/types';
 import type { Connection } from './connection';
 import { decodeSqlText, encodeSqlText } from './sqlText';
 
+/** The driver converts a whole result in one JS task, and each query costs several native calls. */
+const PAGE_BYTE_COUNT = 2 ** 20;
+
 /** The serialized engine: a cache that is valid only at the index revision stamped on it. */
 export interface SnapshotRepository {
   /** Null if there is none, or if an entry has been written since. */
@@ -14,20 +17,24 @@ export interface SnapshotRepository {
 export function createSnapshotRepository(connection: Connection): SnapshotRepository {
   return {
     async readSnapshot() {
-      const positions = await connection.selectRows<{ position: number }>(
-        `SELECT position FROM snapshot_parts, revisions WHERE snapshot_revision = index_revision
-         ORDER BY position`,
+      const pages = await connection.selectRows<{ first: number; last: number }>(
+        `SELECT min(position) AS first, max(position) AS last
+         FROM (
+           SELECT position, sum(octet_length(data)) OVER (ORDER BY position) / ${PAGE_BYTE_COUNT} AS page
+           FROM snapshot_parts, revisions WHERE snapshot_revision = index_revision
+         )
+         GROUP BY page ORDER BY page`,
       );
-      if (positions.length === 0) return null;
+      if (pages.length === 0) return null;
       const parts: SnapshotPart[] = [];
-      // One part a call, because the driver converts a whole result in one JS task.
-      for (const { position } of positions) {
-        const [part] = await connection.selectRows<SnapshotPart>(
-          'SELECT key, data FROM snapshot_parts WHERE position = ?',
-          [position],
+      for (const { first, last } of pages) {
+        const storedParts = await connection.selectRows<SnapshotPart>(
+          'SELECT key, data FROM snapshot_parts WHERE position BETWEEN ? AND ? ORDER BY position',
+          [first, last],
         );
-        const { key, data } = part!;
-        parts.push({ key, data: typeof data === 'string' ? decodeSqlText(data) : data });
+        for (const { key, data } of storedParts) {
+          parts.push({ key, data: typeof data === 'string' ? decodeSqlText(data) : data });
+        }
       }
       return parts;
     },
