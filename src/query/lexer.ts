@@ -22,7 +22,8 @@ export type Lexeme = TermLexeme | FilterLexeme;
 export const NEGATION = '!';
 export const ALTERNATION = '|';
 
-const WHITESPACE = /[\s\u0085]/;
+/** Includes the zero-width space and the direction marks, which pasted text carries unseen. */
+export const WHITESPACE = /[\s\u0085\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/;
 
 function isWhitespaceAt(text: string, offset: number): boolean {
   return WHITESPACE.test(text.charAt(offset));

@@ -30,6 +30,16 @@ testQueries(
 );
 
 testQueries(
+  'direction marks',
+  ['menu.pdf', '\u200eScan \u200f12.png'],
+  [
+    ['\u200emenu', ['menu.pdf']],
+    ['\u202akind:documents\u202c', ['menu.pdf']],
+    ['\u200eScan \u200f12.png', ['\u200eScan \u200f12.png']],
+  ],
+);
+
+testQueries(
   'negation and alternatives',
   ['plan.pdf', 'plan old.pdf', 'map.png', 'Old/plan.txt'],
   [

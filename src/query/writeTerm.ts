@@ -1,9 +1,9 @@
-import { ALTERNATION } from './lexer';
+import { ALTERNATION, WHITESPACE } from './lexer';
 import { QUOTE_CHARACTERS } from './text/foldText';
 import { ROOT_ANCHOR } from './textTerm';
 
 const QUOTE = new RegExp(`[${QUOTE_CHARACTERS}]`, 'g');
-const NEEDS_QUOTES = /[ |:]|^!/;
+const NEEDS_QUOTES = /[|:]|^!/;
 
 /**
  * Quoting does not disarm `*`, `?` or a quote, so those become their full-width forms, which have
@@ -16,7 +16,7 @@ export function escapeWildcardsAndQuotes(text: string): string {
 function writeAlternative(alternative: string): string {
   // The query field holds one line, and all whitespace folds to a space.
   const text = alternative.replace(/[\s\u0085]/g, ' ');
-  return NEEDS_QUOTES.test(text) ? `"${text}"` : text;
+  return WHITESPACE.test(text) || NEEDS_QUOTES.test(text) ? `"${text}"` : text;
 }
 
 /** The inverse of the lexer for one term: quotes the alternatives that need it and joins them. */

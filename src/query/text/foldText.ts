@@ -7,6 +7,7 @@ export const QUOTE_CHARACTERS = '"“”„«»';
 
 const QUOTE = new RegExp(`[${QUOTE_CHARACTERS}]`, 'g');
 const APOSTROPHE = /[‘’ʼ´\u1ffd]/g;
+const DASH = /[\u2010-\u2015\u2212]/g;
 const WHITESPACE = /[\s\u0085]/g;
 const ACCENTED_LATIN_OR_GREEK_LETTER = /([a-z\u00df-\u02af\u0370-\u03ff])[\u0300-\u036f]+/g;
 
@@ -31,6 +32,7 @@ function decomposeAndFoldCase(cluster: string): string {
       .replace(/æ/g, 'ae')
       .replace(/œ/g, 'oe')
       .replace(QUOTE, '"')
+      .replace(DASH, '-')
       .replace(WHITESPACE, ' ')
       // U+0000 separates names in the index, and only a real slash separates path segments.
       .replace(/\0/g, '\ufffd')
@@ -64,7 +66,7 @@ function createFoldFunction(foldToDecomposed: (cluster: string) => string): Fold
 
 /**
  * Removes every difference that matching ignores: case, composition, width, ligatures, the style
- * of quotes and spaces, and the accents of Latin and Greek letters. Independent of the locale.
+ * of quotes, dashes and spaces, and the accents of Latin and Greek letters. Independent of the locale.
  */
 export const foldText = createFoldFunction((cluster) =>
   removeAccents(decomposeAndFoldCase(cluster)),
