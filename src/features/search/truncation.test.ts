@@ -26,8 +26,9 @@ test.each([
   ['plan.dwg', ''],
   ['Bank statement May.csv', 'May.csv'],
   ['IMG_20250312_143200.jpg', '143200.jpg'],
-  ['A_verylongunbrokenname.pdf', 'kenname.pdf'],
+  ['a_verylongunbrokenname.pdf', 'kenname.pdf'],
   ['二〇二五年度第三季度.xlsx', '三季度.xlsx'],
+  ['20250312143200123.jpg', '0123.jpg'],
   ['Presentation1.pptx', '.pptx'],
   ['🏖🏖🏖🏖🏖🏖🏖🏖🏖', '🏖🏖'],
 ])('the second line of %p, at 15 characters a line, is %p', (name, expected) => {

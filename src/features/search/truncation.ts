@@ -24,12 +24,18 @@ export function getNameEndingOffset(name: string, endingLength: EndingLength): n
   return name.slice(0, extensionOffset).search(STEM_ENDINGS[endingLength]);
 }
 
+/** Relative to `AVERAGE_CHARACTER_WIDTH`. */
+function getCharacterWidth(character: string): number {
+  if (character.charCodeAt(0) >= FIRST_WIDE_CODE_POINT) return 2;
+  return /[0-9A-Z]/.test(character) ? 1.1 : 1;
+}
+
 /** The length of the longest start of `text` that is at most `maxWidth` Latin characters wide. */
 function getFittingLength(text: string, maxWidth: number): number {
   let width = 0;
   let length = 0;
   for (const character of text) {
-    width += character.charCodeAt(0) < FIRST_WIDE_CODE_POINT ? 1 : 2;
+    width += getCharacterWidth(character);
     if (width > maxWidth) break;
     length += character.length;
   }
@@ -50,7 +56,8 @@ export function getPathEndingOffset(path: string, maxLength: number): number {
 export function getLineBreakOffset(name: string, maxWidth: number): number {
   const fittingLength = getFittingLength(name, maxWidth);
   if (fittingLength === name.length) return name.length;
-  const separatorEnd = name.slice(0, fittingLength).search(/[^ _-]*$/);
+  const lineEnd = name[fittingLength] === ' ' ? fittingLength + 1 : fittingLength;
+  const separatorEnd = name.slice(0, lineEnd).search(/[^ _-]*$/);
   const offset = separatorEnd > fittingLength / 2 ? separatorEnd : fittingLength;
   const extensionOffset = name.search(EXTENSION);
   return extensionOffset > 0 ? Math.min(offset, extensionOffset) : offset;
