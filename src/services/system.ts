@@ -21,6 +21,8 @@ export interface AppLifecycle {
 
 export interface OngoingNotification {
   requestPermission(): Promise<boolean>;
+  /** Opens the app's system settings, since Android does not ask again after a refusal. */
+  openSettings(): Promise<void>;
   /** Posts or removes the notification, and records the choice for the next boot. */
   setVisible(isVisible: boolean): Promise<void>;
   /** Calls `listener` on each tap, the one that launched the app included. */

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Linking } from 'react-native';
 
 import type { OngoingNotification } from '@/services';
 
@@ -45,6 +46,8 @@ export function createOngoingNotification(fileAccess: AndroidFileAccess): Ongoin
       await createChannel();
       return (await Notifications.requestPermissionsAsync()).granted;
     },
+
+    openSettings: () => Linking.openSettings(),
 
     async setVisible(isVisible) {
       await fileAccess.storeBootNotification(isVisible ? JSON.stringify(NOTIFICATION) : null);

@@ -17,6 +17,7 @@ const ABSENT_SERVICES = {
   },
   ongoingNotification: {
     requestPermission: async () => false,
+    openSettings: async () => {},
     setVisible: async () => {},
     subscribeToTap: () => () => {},
   },
