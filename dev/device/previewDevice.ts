@@ -100,7 +100,7 @@ export async function createPreviewDevice(options: LaunchOptions): Promise<Previ
   const services: Services = {
     ...fakes,
     ...createLoggingHandoff(fakes, log),
-    ...createPromptedAccess(fakes, store),
+    ...createPromptedAccess(fakes, store, log),
     createId: () => crypto.randomUUID(),
     databases: store.getState().isIndexFull ? simulateFullIndex(databases) : databases,
     keyValueStorage: browserKeyValueStorage,

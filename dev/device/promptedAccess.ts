@@ -3,11 +3,13 @@ import type { FakeServices } from '@test/fakes/fakeServices';
 
 import { askPermission } from '../system/PermissionDialog';
 import type { DeviceStore } from './deviceState';
+import type { HandoffLog } from './handoffLog';
 
 /** Wraps the fakes that need the user's consent, so that each asks in a dialog. */
 export function createPromptedAccess(
   { allFilesAccess, externalVolumes, ongoingNotification }: FakeServices,
   store: DeviceStore,
+  log: HandoffLog,
 ): Pick<Services, 'allFilesAccess' | 'externalVolumes' | 'ongoingNotification'> {
   return {
     allFilesAccess: {
@@ -28,6 +30,7 @@ export function createPromptedAccess(
     },
     ongoingNotification: {
       requestPermission: () => askPermission('Allow Filespot to send you notifications?'),
+      openSettings: async () => log.addRecord({ action: 'Open settings', detail: 'Filespot' }),
       subscribeToTap: (listener) => ongoingNotification.subscribeToTap(listener),
       async setVisible(isNotificationVisible) {
         store.setState({ isNotificationVisible });

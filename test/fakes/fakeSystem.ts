@@ -25,11 +25,16 @@ export class FakeOngoingNotification implements OngoingNotification {
   /** The user's answer to the permission prompt. */
   isAllowed = true;
   isVisible = false;
+  settingsOpenCount = 0;
   private readonly tapEvents = new ListenerSet();
   private hasLaunchTap = false;
 
   async requestPermission(): Promise<boolean> {
     return this.isAllowed;
+  }
+
+  async openSettings(): Promise<void> {
+    this.settingsOpenCount++;
   }
 
   async setVisible(isVisible: boolean): Promise<void> {

@@ -92,6 +92,17 @@ describe('quick access', () => {
     expect(getSwitch(NOTIFICATION_SWITCH_NAME)).not.toBeChecked();
   });
 
+  test('"Open settings" after a refused notification permission opens the system settings', async () => {
+    const { services } = await renderAndroidSettings();
+    services.ongoingNotification.isAllowed = false;
+    pressSwitch(NOTIFICATION_SWITCH_NAME);
+    await screen.findByText(/Allow notifications/);
+
+    pressButton('Open settings');
+
+    expect(services.ongoingNotification.settingsOpenCount).toBe(1);
+  });
+
   test('switching the notification off removes it', async () => {
     const { services } = await renderAndroidSettings({ showOngoingNotification: true });
 

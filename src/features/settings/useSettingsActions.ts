@@ -6,13 +6,19 @@ import { showToast } from '@/ui';
 export function useSettingsActions() {
   const { indexManager, settings, services } = useContainer();
 
+  /** After a refusal, the system may never show its prompt again. */
+  function openSystemSettings(): void {
+    services.ongoingNotification.openSettings().catch(() => showFailure('open the settings'));
+  }
+
   async function enableOngoingNotification(): Promise<void> {
     if (await services.ongoingNotification.requestPermission()) {
       settings.setState({ showOngoingNotification: true });
     } else {
       showToast({
         type: 'error',
-        message: 'Allow notifications for Filespot in your phone’s settings first',
+        message: 'Allow notifications for Filespot first',
+        action: { label: 'Open settings', onPress: openSystemSettings },
       });
     }
   }
