@@ -42,8 +42,14 @@ export async function swipeSavedSearch({ page }: PreviewSession, name: string): 
 }
 
 /** Drags the item's handle by `offsetY` without dropping it. */
-export function dragSavedSearch({ page }: PreviewSession, name: string, offsetY: number) {
-  return dragPointer(page.getByTestId(`drag-handle-${name}`), { x: 0, y: offsetY });
+export async function dragSavedSearch({ page }: PreviewSession, name: string, offsetY: number) {
+  const handle = page.getByTestId(`drag-handle-${name}`);
+  // The grid ignores a touch until it has measured its items and positioned them absolutely.
+  await page
+    .getByTestId('saved-search-list')
+    .locator('[style*="position: absolute"]', { has: handle })
+    .waitFor();
+  await dragPointer(handle, { x: 0, y: offsetY });
 }
 
 /** Presses a swipe action of the item at `position`. */

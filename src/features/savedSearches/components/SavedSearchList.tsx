@@ -57,7 +57,7 @@ export function SavedSearchList({ savedSearches, onRename }: SavedSearchListProp
       <ReadableColumn className="pt-1">
         <View className="overflow-hidden rounded-block bg-container">
           {/* The negative margin clips the divider of whichever item is last. */}
-          <View className="-mb-px">
+          <View testID="saved-search-list" className="-mb-px">
             <Sortable.Grid
               key={failedMoveCount}
               data={[...savedSearches]}
