@@ -77,3 +77,14 @@ testControlPanel('switching to iOS removes "Search the whole phone"', async (pre
   await getButton(phone, 'Choose folder').waitFor();
   assert.equal(await getButton(phone, 'Search the whole phone').count(), 0);
 });
+
+testControlPanel('with "Index limit reached" on, a new file shows the notice', async (preview) => {
+  const phone = await searchSamplePhone(preview, 'lease');
+  const restart = preview.page.waitForEvent('framenavigated');
+  await preview.page.getByLabel('Index limit reached').click();
+  await restart;
+  await phone.getByText(/files indexed/).waitFor();
+  await preview.pressButton('Create file');
+  await preview.pressButton('Leave and return');
+  await phone.getByText(/indexing stopped at 2,000,000/).waitFor();
+});

@@ -6,6 +6,7 @@ import { expectResults, testPreview } from './previewTest';
 const { samplePhone: PHONE_PATH, drive: DRIVE_PATH } = VOLUME_PATHS;
 const SOURCE_PATH = `${PHONE_PATH}/Holiday`;
 const DESTINATION_PATH = `${DRIVE_PATH}/Backups`;
+const INVOICE_PATH = 'Internal storage/Documents/Invoices/2026/Internet invoice 2026-04.pdf';
 const MOVE_TIMEOUT_MS = 180_000;
 
 async function typeKeys({ page }, text) {
@@ -43,9 +44,16 @@ testPreview('"internet invoice" and two suggestions list last month’s invoice'
   await preview.pressButton('modified:');
   await preview.pressButton('lastmonth');
 
-  await expectResults(preview, [
-    'Internal storage/Documents/Invoices/2026/Internet invoice 2026-04.pdf',
-  ]);
+  await expectResults(preview, [INVOICE_PATH]);
+});
+
+testPreview('the hint for "internet invoice last month" lists that invoice', async (preview) => {
+  await preview.indexDirectory(PHONE_PATH);
+
+  await typeKeys(preview, 'internet invoice last month');
+  await preview.pressButton(/^internet invoice modified:lastmonth/);
+
+  await expectResults(preview, [INVOICE_PATH]);
 });
 
 testPreview('trashing the two largest videos from Storage frees 5 GB', async (preview) => {

@@ -77,6 +77,7 @@ export default [
   createQueryScene('suggestions-date', 'pdf modified:'),
   createQueryScene('no-matches', 'zzqzzq', 'No matches'),
   createQueryScene('no-matches-hints', 'invocie', 'Nearest spelling'),
+  createQueryScene('no-matches-period', 'invoice last month', 'By the date'),
   createQueryScene('invalid-token', 'invoice size:>big'),
   {
     name: 'search-invalid-regex',
