@@ -74,6 +74,18 @@ testPreview('the large phone indexes 200,000 files and finds one of them', async
   await expectResults(preview, ['Large phone/Documents/Home/Lease agreement (signed).pdf']);
 });
 
+testPreview(
+  'the 200,000 files of the large phone are searchable after a reload',
+  async (preview) => {
+    await preview.indexDirectory(VOLUME_PATHS.largePhone);
+    // A sync ends only once the snapshot is stored.
+    await preview.device.runBackgroundSync();
+    await preview.restartApp();
+    await preview.typeQuery('lease agreement');
+    await expectResults(preview, ['Large phone/Documents/Home/Lease agreement (signed).pdf']);
+  },
+);
+
 testPreview('a day chosen in the date picker becomes a modified: token', async (preview) => {
   await preview.indexDirectory(VOLUME_PATHS.samplePhone);
   await preview.typeQuery('modified:');
