@@ -1,6 +1,6 @@
 import type { Config } from 'tailwindcss';
 
-import { CORNER_RADII, READABLE_WIDTH } from './src/theme/metrics';
+import { CORNER_RADII, PAGE_MARGIN, READABLE_WIDTH } from './src/theme/metrics';
 import { getColorVariableName, PALETTES } from './src/theme/palette';
 
 // eslint-disable-next-line @typescript-eslint/no-require-imports -- its declaration file is not a module
@@ -19,7 +19,10 @@ export default {
     extend: {
       colors: Object.fromEntries(colors),
       borderRadius: Object.fromEntries(radii),
-      maxWidth: { readable: `${READABLE_WIDTH}px` },
+      maxWidth: {
+        readable: `${READABLE_WIDTH}px`,
+        content: `${READABLE_WIDTH - 2 * PAGE_MARGIN}px`,
+      },
     },
   },
 } satisfies Config;

@@ -17,7 +17,9 @@ const PROBLEM_MESSAGES: Record<IndexProblem, string> = {
 function WarningBanner({ message, children }: { message: string; children?: ReactNode }) {
   useAnnouncement(message);
   return (
-    <View className="mb-2 min-h-12 flex-row items-center gap-3 rounded-block bg-cautionTint pe-1 ps-3">
+    <View
+      className={`mb-2 min-h-12 flex-row items-center gap-3 rounded-block bg-cautionTint ps-3 ${children ? 'pe-1' : 'pe-3'}`}
+    >
       <AppIcon name="warning" size={20} color="caution" />
       <AppText role="alert" size="label" color="caution" className="flex-1 py-2">
         {message}

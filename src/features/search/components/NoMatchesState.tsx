@@ -56,7 +56,7 @@ function NoMatchesContent() {
   ];
 
   return (
-    <View className="w-full max-w-readable self-center">
+    <View className="w-full max-w-content self-center">
       <EmptyStateView
         icon="search-outline"
         title="No matches"

@@ -76,7 +76,7 @@ export function SortBar() {
   const isGrid = useSettings((state) => state.viewMode === 'grid');
 
   return (
-    <View className="pb-1">
+    <View className="w-full max-w-content self-center pb-1">
       <View className="flex-row items-center">
         <ScrollView
           horizontal
