@@ -59,7 +59,7 @@ function createOperations(fileSource, sourcePath, destinationPath) {
 
   const getEntries = (markedPaths) => markedPaths.map((markedPath) => getEntry(markedPath));
 
-  function transfer(mode, markedPaths, targetPath = destinationPath) {
+  function transferPaths(mode, markedPaths, targetPath = destinationPath) {
     const destination = { root: fileSource.getRoot(targetPath), relativePath: '' };
     const request = { mode, entries: getEntries(markedPaths), destination };
     return transferEntries(context, request, control);
@@ -79,7 +79,7 @@ function createOperations(fileSource, sourcePath, destinationPath) {
     reports,
     progressEvents,
     getEntry,
-    transfer,
+    transferPaths,
     createPlan,
     executePlan,
     remove: async (markedPaths) => executePlan(await createPlan(markedPaths)),

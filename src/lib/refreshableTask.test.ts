@@ -22,28 +22,28 @@ function createSlowTask() {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('restart drops the result of the running task', () => {
+test('restartRun drops the result of the running task', () => {
   const { task, results } = createSlowTask();
-  task.restart();
-  task.restart();
+  task.restartRun();
+  task.restartRun();
   jest.runAllTimers();
   expect(results).toEqual([2]);
 });
 
 test('several refreshes during a run let it finish and add one more run', () => {
   const { task, results } = createSlowTask();
-  task.restart();
-  task.refresh();
-  task.refresh();
+  task.restartRun();
+  task.refreshRun();
+  task.refreshRun();
   jest.runAllTimers();
   expect(results).toEqual([1, 2]);
 });
 
-test('cancel drops the running task and the pending refresh', () => {
+test('cancelRun drops the running task and the pending refresh', () => {
   const { task, results } = createSlowTask();
-  task.restart();
-  task.refresh();
-  task.cancel();
+  task.restartRun();
+  task.refreshRun();
+  task.cancelRun();
   jest.runAllTimers();
   expect(results).toEqual([]);
 });

@@ -8,13 +8,13 @@ interface RefreshableTaskOptions<Result> {
 
 export interface RefreshableTask {
   /** Drops the running task and starts another: the question has changed. */
-  restart(): void;
+  restartRun(): void;
   /**
    * Runs the task again once the running one has ended: the data has changed. Restarting instead
    * would starve a slow task while the data changes continuously.
    */
-  refresh(): void;
-  cancel(): void;
+  refreshRun(): void;
+  cancelRun(): void;
 }
 
 export function createRefreshableTask<Result>({
@@ -26,22 +26,22 @@ export function createRefreshableTask<Result>({
   let isRefreshPending = false;
   let cancelRunningTask = () => {};
 
-  function cancel(): void {
+  function cancelRun(): void {
     cancelRunningTask();
     isRunning = false;
     isRefreshPending = false;
   }
 
-  function restart(): void {
-    cancel();
+  function restartRun(): void {
+    cancelRun();
     isRunning = true;
     let hasEnded = false;
-    const cancelTask = startTask(createTask(), {
+    const cancelStartedTask = startTask(createTask(), {
       onResult(result) {
         hasEnded = true;
         isRunning = false;
         onResult(result);
-        if (isRefreshPending) restart();
+        if (isRefreshPending) restartRun();
       },
       onError(error) {
         hasEnded = true;
@@ -50,13 +50,13 @@ export function createRefreshableTask<Result>({
       },
     });
     // A task that ended synchronously may already have started its successor.
-    if (!hasEnded) cancelRunningTask = cancelTask;
+    if (!hasEnded) cancelRunningTask = cancelStartedTask;
   }
 
-  function refresh(): void {
+  function refreshRun(): void {
     if (isRunning) isRefreshPending = true;
-    else restart();
+    else restartRun();
   }
 
-  return { restart, refresh, cancel };
+  return { restartRun, refreshRun, cancelRun };
 }

@@ -31,7 +31,7 @@ describe.each([
   /** Runs `checkCall` on a new fixture for each call number of an undisturbed transfer. */
   async function visitEachCall(checkCall) {
     const undisturbed = createFixture();
-    await undisturbed.transfer(mode, SELECTION);
+    await undisturbed.transferPaths(mode, SELECTION);
     expect(undisturbed.faults.calls.length).toBeGreaterThan(SELECTION.length);
     for (const { number } of undisturbed.faults.calls) await checkCall(createFixture(), number);
   }
@@ -68,7 +68,7 @@ describe.each([
     (code) =>
       visitEachCall(async (fixture, callNumber) => {
         fixture.faults.failCalls(callNumber, code);
-        const result = await fixture.transfer(mode, SELECTION);
+        const result = await fixture.transferPaths(mode, SELECTION);
         expect(result.failedCount).toBeGreaterThan(0);
         expect(result.succeededCount + result.failedCount).toBe(SELECTION.length);
         expectNothingLost(fixture);
@@ -79,7 +79,7 @@ describe.each([
   test('a failure of every call from each one on loses no file', () =>
     visitEachCall(async (fixture, callNumber) => {
       fixture.faults.failCalls((call) => call.number >= callNumber);
-      await fixture.transfer(mode, SELECTION);
+      await fixture.transferPaths(mode, SELECTION);
       expectNothingLost(fixture);
     }));
 
@@ -88,7 +88,7 @@ describe.each([
       fixture.faults.hangCalls(callNumber);
       await new Promise((resolve) => {
         runBeforeCall(fixture, callNumber, () => void setImmediate(resolve));
-        fixture.transfer(mode, SELECTION);
+        fixture.transferPaths(mode, SELECTION);
       });
       expect(fixture.faults.calls).toHaveLength(callNumber);
       expectNothingLost(fixture);
@@ -97,7 +97,7 @@ describe.each([
   test('a cancellation at each call leaves every file and no partial one', () =>
     visitEachCall(async (fixture, callNumber) => {
       runBeforeCall(fixture, callNumber, () => fixture.cancellation.cancel());
-      const result = await fixture.transfer(mode, SELECTION);
+      const result = await fixture.transferPaths(mode, SELECTION);
       expect(result.failures).toEqual([]);
       expect(result.isCancelled).toBe(result.succeededCount < SELECTION.length);
       expectNothingLost(fixture);
@@ -109,7 +109,7 @@ describe.each([
     (volumePath) =>
       visitEachCall(async (fixture, callNumber) => {
         runBeforeCall(fixture, callNumber, () => fixture.disk.setVolumeMounted(volumePath, false));
-        const { failures } = await fixture.transfer(mode, SELECTION);
+        const { failures } = await fixture.transferPaths(mode, SELECTION);
         expect(failures.filter(({ reason }) => reason === 'missing')).toEqual([]);
         expectNothingLost(fixture);
       }),
@@ -122,7 +122,7 @@ describe.each([
         sourceFiles['Trip/Day 1/late.jpg'] = 'contents of late';
         fixture.disk.writeFile('/source/Trip/Day 1/late.jpg', { contents: 'contents of late' });
       });
-      await fixture.transfer(mode, SELECTION);
+      await fixture.transferPaths(mode, SELECTION);
       fixture.reports.length = 0;
       expectNothingLost(fixture, sourceFiles);
     }));
@@ -135,7 +135,7 @@ describe.each([
         expected = 'late';
         fixture.disk.writeFile('/destination/e.txt', { contents: expected });
       });
-      const result = await fixture.transfer(mode, SELECTION);
+      const result = await fixture.transferPaths(mode, SELECTION);
       expect(result.failures).toEqual([]);
       expect(fixture.disk.readFile('/destination/e.txt')).toBe(expected);
       expect(Object.values(fixture.disk.readFiles('/destination'))).toContain('contents of e');

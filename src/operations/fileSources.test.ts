@@ -29,7 +29,7 @@ describe.each([
       fixture = createFixture(TREE, options);
       fixture.writeFiles(`${fixture.sourcePath}/Trip/Empty`, {});
       const paths = fixture.listPaths(fixture.sourcePath);
-      const result = await fixture.transfer(mode, ['Trip/']);
+      const result = await fixture.transferPaths(mode, ['Trip/']);
       expect(result).toMatchObject({ totalCount: 1, succeededCount: 1, failures: [] });
       expect(readDestination()).toEqual(TREE);
       expect(fixture.listPaths(fixture.destinationPath)).toEqual(paths);
@@ -39,21 +39,21 @@ describe.each([
     test('two a.jpg next to an existing A.JPG become a (2).jpg and a (3).jpg', async () => {
       fixture = createFixture({ 'x/a.jpg': 'x', 'y/a.jpg': 'y' }, options);
       fixture.writeFiles(fixture.destinationPath, { 'A.JPG': 'old' });
-      await fixture.transfer(mode, ['x/a.jpg', 'y/a.jpg']);
+      await fixture.transferPaths(mode, ['x/a.jpg', 'y/a.jpg']);
       expect(readDestination()).toEqual({ 'A.JPG': 'old', 'a (2).jpg': 'x', 'a (3).jpg': 'y' });
     });
 
     test('a directory next to one of its name is numbered, not merged', async () => {
       fixture = createFixture({ 'v1.2/a': 'new' }, options);
       fixture.writeFiles(fixture.destinationPath, { 'v1.2/a': 'old' });
-      await fixture.transfer(mode, ['v1.2/']);
+      await fixture.transferPaths(mode, ['v1.2/']);
       expect(readDestination()).toEqual({ 'v1.2/a': 'old', 'v1.2 (2)/a': 'new' });
     });
 
     test('unusual names arrive exactly', async () => {
       const files = Object.fromEntries(UNUSUAL_NAMES.map((name) => [name, name]));
       fixture = createFixture(files, options);
-      await fixture.transfer(mode, UNUSUAL_NAMES);
+      await fixture.transferPaths(mode, UNUSUAL_NAMES);
       expect(readDestination()).toEqual(files);
       expect(readSource()).toEqual(getExpectedSource(files));
     });
@@ -62,14 +62,18 @@ describe.each([
       fixture = createFixture({ 'Trip/a': 'a', 'Other/b': 'b' }, options);
       const targetPath = `${fixture.sourcePath}/Other`;
       fixture.addSymlink(`${fixture.sourcePath}/Trip/link`, targetPath);
-      await fixture.transfer(mode, ['Trip/']);
+      await fixture.transferPaths(mode, ['Trip/']);
       expect(readDestination()).toEqual({ 'Trip/a': 'a', 'Trip/link': targetPath });
       expect(fixture.readFiles(targetPath)).toEqual({ b: 'b' });
     });
 
     test('a directory selected with its descendants is handled once', async () => {
       fixture = createFixture(TREE, options);
-      const result = await fixture.transfer(mode, ['Trip/Day 1/b.jpg', 'Trip/', 'Trip/Day 1/']);
+      const result = await fixture.transferPaths(mode, [
+        'Trip/Day 1/b.jpg',
+        'Trip/',
+        'Trip/Day 1/',
+      ]);
       expect(result).toMatchObject({ totalCount: 1, succeededCount: 1 });
       expect(readDestination()).toEqual(TREE);
     });
@@ -77,14 +81,18 @@ describe.each([
     test.each(['Trip', 'Trip/Day 1'])('Trip into %s is refused with no write', async (target) => {
       fixture = createFixture(TREE, options);
       const paths = fixture.listPaths(fixture.sourcePath);
-      const result = await fixture.transfer(mode, ['Trip/'], `${fixture.sourcePath}/${target}`);
+      const result = await fixture.transferPaths(
+        mode,
+        ['Trip/'],
+        `${fixture.sourcePath}/${target}`,
+      );
       expect(result.failures).toEqual([{ path: 'Source/Trip', reason: 'intoItself' }]);
       expect(fixture.listPaths(fixture.sourcePath)).toEqual(paths);
     });
 
     test('a missing file fails and leaves the index, and the next file goes on', async () => {
       fixture = createFixture({ b: 'b' }, options);
-      const result = await fixture.transfer(mode, ['a', 'b']);
+      const result = await fixture.transferPaths(mode, ['a', 'b']);
       expect(result).toMatchObject({ succeededCount: 1, failedCount: 1 });
       expect(result.failures).toEqual([{ path: 'Source/a', reason: 'missing' }]);
       expect(fixture.reports).toContain('removed a');
@@ -100,14 +108,14 @@ describe.each([
         });
       const original = await statFile(fixture.sourcePath);
       await new Promise((resolve) => setTimeout(resolve, 5));
-      await fixture.transfer(mode, ['a']);
+      await fixture.transferPaths(mode, ['a']);
       expect(await statFile(fixture.destinationPath)).toEqual(original);
     });
   });
 
   test('a move into the current parent changes and reports nothing', async () => {
     fixture = createFixture({ 'x/a': 'a' });
-    const result = await fixture.transfer('move', ['x/a'], `${fixture.sourcePath}/x`);
+    const result = await fixture.transferPaths('move', ['x/a'], `${fixture.sourcePath}/x`);
     expect(result).toMatchObject({ succeededCount: 1, unchangedCount: 1 });
     expect(readSource()).toEqual({ 'x/a': 'a' });
     expect(fixture.reports).toEqual([]);
@@ -115,7 +123,7 @@ describe.each([
 
   test('a copy into the current parent makes a numbered duplicate', async () => {
     fixture = createFixture({ 'a.txt': 'a' });
-    await fixture.transfer('copy', ['a.txt'], fixture.sourcePath);
+    await fixture.transferPaths('copy', ['a.txt'], fixture.sourcePath);
     expect(readSource()).toEqual({ 'a.txt': 'a', 'a (2).txt': 'a' });
   });
 

@@ -86,7 +86,7 @@ export function createSearchStore({
     function restartSearch(): void {
       searchResults = null;
       rowLimit = PAGE_SIZE;
-      searchTask.restart();
+      searchTask.restartRun();
     }
 
     function applyQuery(query: ParsedQuery): void {
@@ -98,8 +98,8 @@ export function createSearchStore({
       query: effectiveQuery,
       results: null,
       restartSearch,
-      refreshResults: searchTask.refresh,
-      cancelSearch: searchTask.cancel,
+      refreshResults: searchTask.refreshRun,
+      cancelSearch: searchTask.cancelRun,
 
       setQueryText(text) {
         const query = parseText(text);
@@ -127,7 +127,7 @@ export function createSearchStore({
       refreshDates() {
         if (!effectiveQuery.tokens.some((token) => token.filter.type === 'modified')) return;
         effectiveQuery = parseText(effectiveQuery.text);
-        searchTask.refresh();
+        searchTask.refreshRun();
       },
     };
   });

@@ -17,14 +17,14 @@ export function useIndexTask<Result>(createTask: () => Task<Result>): Result | n
   useEffect(() => {
     const task = createRefreshableTask({ createTask, onResult: setResult, onError: reportCrash });
     // An effect that follows a keystroke runs before the frame is drawn; a timer runs after it.
-    const startTimer = setTimeout(task.restart, 0);
+    const startTimer = setTimeout(task.restartRun, 0);
     const unsubscribe = indexStatus.subscribe((status, previous) => {
-      if (status.changeCount !== previous.changeCount) task.refresh();
+      if (status.changeCount !== previous.changeCount) task.refreshRun();
     });
     return () => {
       clearTimeout(startTimer);
       unsubscribe();
-      task.cancel();
+      task.cancelRun();
     };
   }, [createTask, indexStatus, reportCrash]);
 
