@@ -73,6 +73,7 @@ module.exports = defineConfig([
   {
     // A log line could hold a file name.
     files: ['index.tsx', '{app,src,modules}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
     rules: { 'no-console': 'error' },
   },
   {
