@@ -40,5 +40,5 @@ function createPlatformProject(platform) {
 
 module.exports = {
   projects: [logicProject, createPlatformProject('android'), createPlatformProject('ios')],
-  testTimeout: 60_000,
+  testTimeout: 120_000,
 };

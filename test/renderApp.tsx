@@ -9,6 +9,11 @@ import { createFakeServices, type FakeServices } from './fakes/fakeServices';
 /** The directory that `renderIndexedApp` indexes. Its display name is `Phone`. */
 export const ROOT_PATH = '/storage/emulated/0/Phone';
 
+// The router loads routes during the first render. With an empty Babel cache that takes a minute,
+// which would count against the first test's timeout.
+const routes = require.context('../app');
+routes.keys().forEach((routePath) => routes(routePath));
+
 let runningContainer: AppContainer | null = null;
 
 async function stopApp() {

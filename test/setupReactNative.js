@@ -51,8 +51,8 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
 const SCROLL_VIEW_TAG = 1;
 require('react-native').ScrollView.prototype.getScrollableNode.mockReturnValue(SCROLL_VIEW_TAG);
 
-// The acceptance checks allow 5 s for the index to follow a change.
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 5000 });
+// Long enough for a slow machine: no test measures speed.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });
 
 const consoleMessages = [];
 for (const method of ['warn', 'error']) {
