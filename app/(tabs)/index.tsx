@@ -1,11 +1,11 @@
 import { FileActionSheet, SelectionActionBar } from '@/features/fileActions';
 import { SaveQuerySheet } from '@/features/savedSearches';
-import { SearchScreen } from '@/features/search';
+import { FileSearchScreen } from '@/features/search';
 
 export default function SearchRoute() {
   return (
     <>
-      <SearchScreen />
+      <FileSearchScreen />
       <SelectionActionBar />
       <FileActionSheet />
       <SaveQuerySheet />

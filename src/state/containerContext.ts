@@ -34,7 +34,7 @@ export function useSelection<Value>(selector: (state: SelectionState) => Value):
   return useStore(useContainer().selection, selector);
 }
 
-export function useSavedSearches<Value>(selector: (state: SavedSearchState) => Value): Value {
+export function useSavedSearchState<Value>(selector: (state: SavedSearchState) => Value): Value {
   return useStore(useContainer().savedSearches, selector);
 }
 

@@ -10,12 +10,12 @@ export interface SavedSearchRepository {
   replaceSavedSearches(savedSearches: readonly SavedSearch[]): Promise<void>;
 }
 
-type SavedSearchRow = Omit<SavedSearch, 'sortOrder'> & SortOrder;
+type StoredSavedSearch = Omit<SavedSearch, 'sortOrder'> & SortOrder;
 
 export function createSavedSearchRepository(connection: Connection): SavedSearchRepository {
   return {
     async listSavedSearches() {
-      const rows = await connection.selectRows<SavedSearchRow>(
+      const rows = await connection.selectRows<StoredSavedSearch>(
         `SELECT id, name, query, sort_field AS field, sort_direction AS direction, position,
                 created_at AS createdAt
          FROM saved_searches ORDER BY position`,

@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { SavedSearch } from '@/model/savedSearch';
-import { navigateToSearch, useSavedSearches } from '@/state';
+import { navigateToSearch, useSavedSearchState } from '@/state';
 import { ActionButton, EmptyStateView, ScreenFrame, ScreenTitle, ScrollingPage } from '@/ui';
 
 import { NameSheet } from './components/NameSheet';
 import { SavedSearchList } from './components/SavedSearchList';
 
 export function SavedSearchesScreen() {
-  const savedSearches = useSavedSearches((state) => state.savedSearches);
-  const renameSavedSearch = useSavedSearches((state) => state.renameSavedSearch);
+  const savedSearches = useSavedSearchState((state) => state.savedSearches);
+  const renameSavedSearch = useSavedSearchState((state) => state.renameSavedSearch);
   const [itemToRename, setItemToRename] = useState<SavedSearch | null>(null);
 
   return (

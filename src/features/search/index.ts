@@ -1,1 +1,1 @@
-export { SearchScreen } from './SearchScreen';
+export { FileSearchScreen } from './FileSearchScreen';

@@ -1,7 +1,13 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { isQuerySavable, useContainer, useIsSelecting, useSavedSearches, useSearch } from '@/state';
+import {
+  isQuerySavable,
+  useContainer,
+  useIsSelecting,
+  useSavedSearchState,
+  useSearch,
+} from '@/state';
 import { IconButton, ReadableColumn } from '@/ui';
 
 import { useQueryInput } from '../hooks/useQueryInput';
@@ -11,7 +17,7 @@ import { SuggestionStrip } from './SuggestionStrip';
 
 const SaveQueryButton = memo(function SaveQueryButton() {
   const { overlays } = useContainer();
-  const savedSearches = useSavedSearches((state) => state.savedSearches);
+  const savedSearches = useSavedSearchState((state) => state.savedSearches);
   const isSavable = useSearch(isQuerySavable);
   const isSaved = useSearch(
     ({ query }) => savedSearches?.some((saved) => saved.query === query.text.trim()) ?? false,

@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { RefreshControl, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,8 +18,8 @@ const NO_ROWS: readonly number[] = [];
 /** Leaves room for a few characters and the extension below a small icon. */
 const MIN_CELL_WIDTH = 80;
 const CELL_GAP = 4;
-/** In dp. Every row drawn beyond the viewport is drawn again on each keystroke. */
-const DRAW_DISTANCE = 150;
+/** In dp. Rows beyond the viewport keep scrolling smooth, but each keystroke would draw them too. */
+const DRAW_DISTANCES = { atTop: 28, scrolled: 250 };
 
 function useListLayout(isGrid: boolean, iconSize: number) {
   const { left, right } = useSafeAreaInsets();
@@ -43,6 +43,7 @@ export function ResultList() {
   const listRef = useScrollAnchor(rows, columnCount);
   const bottomOffset = useBottomOffset();
   const refreshProps = useSyncRefresh();
+  const [isScrolled, setIsScrolled] = useState(false);
   const lastIndex = rows.length - 1;
 
   const renderItem = useCallback(
@@ -65,7 +66,8 @@ export function ResultList() {
       numColumns={columnCount}
       ListHeaderComponent={rows.length > 0 ? SortBar : null}
       ListEmptyComponent={NoMatchesState}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={isScrolled ? DRAW_DISTANCES.scrolled : DRAW_DISTANCES.atTop}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
       onEndReached={loadNextPage}
       onEndReachedThreshold={4}
       maintainVisibleContentPosition={{ disabled: true }}

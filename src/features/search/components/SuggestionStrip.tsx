@@ -7,7 +7,7 @@ import { useContainer, useSearch } from '@/state';
 import { OptionChip, type IconName } from '@/ui';
 
 import type { QueryEdit } from '../hooks/useQueryInput';
-import { useSuggestions } from '../hooks/useSuggestions';
+import { useTokenSuggestions } from '../hooks/useTokenSuggestions';
 
 const SUGGESTION_ICONS: Partial<Record<Suggestion['type'], IconName>> = {
   directory: 'folder-outline',
@@ -29,7 +29,7 @@ export function SuggestionStrip({ text, cursor, isDisabled, onEdit }: Suggestion
   const { clock, views } = useContainer().services;
   const scrollViewRef = useRef<ScrollView>(null);
   const invalidTokens = useSearch((state) => state.query.invalidTokens);
-  const suggestions = useSuggestions(text, cursor);
+  const suggestions = useTokenSuggestions(text, cursor);
   const [pendingDateSuggestion, setPendingDateSuggestion] = useState<Suggestion | null>(null);
 
   useEffect(() => {

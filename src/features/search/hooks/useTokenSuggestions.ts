@@ -4,7 +4,7 @@ import { buildCompletions, EMPTY_COMPLETIONS } from '@/engine/insights';
 import { getSuggestions, type Suggestion } from '@/query';
 import { useContainer, useIndexStatus, useIndexTask } from '@/state';
 
-export function useSuggestions(text: string, cursor: number): Suggestion[] {
+export function useTokenSuggestions(text: string, cursor: number): Suggestion[] {
   const { index, services } = useContainer();
   const isIndexing = useIndexStatus((status) => status.isIndexing);
   const completions = useIndexTask(

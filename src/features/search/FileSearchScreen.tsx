@@ -28,7 +28,7 @@ function SelectionBackHandler() {
   return null;
 }
 
-export function SearchScreen() {
+export function FileSearchScreen() {
   return (
     <ScreenFrame>
       <QueryEditor />
