@@ -14,8 +14,9 @@ declare global {
   }
 }
 
-const CPU_SLOWDOWN = 4;
-const KEY_INTERVAL_MS = 400;
+const CPU_SLOWDOWNS = [1, 4];
+/** At full speed. Long enough for one keystroke's work to end before the next. */
+const KEY_INTERVAL_MS = 250;
 const IDLE_DELAY_MS = 1500;
 const QUERIES = ['invoice 2025', 'img_20', '*.pdf', 'camera/', 'kind:videos size:>50mb'];
 const SOURCE_DIRECTORIES = ['../../app', '../../src/features'];
@@ -55,19 +56,20 @@ async function printRenders(
   console.log(`${title} renders: ${descriptions.join(', ')}`);
 }
 
-async function printKeystrokeDurations({ page }: PreviewSession, title: string): Promise<void> {
+async function printKeystrokeDurations({ page }: PreviewSession, slowdown: number): Promise<void> {
   const devtools = await page.context().newCDPSession(page);
-  await devtools.send('Emulation.setCPUThrottlingRate', { rate: CPU_SLOWDOWN });
+  await devtools.send('Emulation.setCPUThrottlingRate', { rate: slowdown });
   await page.evaluate(() => (window.keystrokeDurationsMs = []));
   for (const queryText of QUERIES) {
     await page.getByLabel('Search files').fill('');
-    await page.keyboard.type(queryText, { delay: KEY_INTERVAL_MS });
+    await page.waitForTimeout(KEY_INTERVAL_MS * slowdown);
+    await page.keyboard.type(queryText, { delay: KEY_INTERVAL_MS * slowdown });
   }
   await devtools.send('Emulation.setCPUThrottlingRate', { rate: 1 });
 
   const durationsMs = await page.evaluate(() => window.keystrokeDurationsMs);
   const [p50, p99] = [50, 99].map((percent) => getPercentile(durationsMs, percent).toFixed(0));
-  console.log(`${title}: p50 ${p50} ms, p99 ${p99} ms over ${durationsMs.length} keystrokes`);
+  console.log(`Key to painted rows, CPU slowed ${slowdown}×: p50 ${p50} ms, p99 ${p99} ms`);
 }
 
 async function profilePreview(preview: PreviewSession): Promise<void> {
@@ -79,13 +81,14 @@ async function profilePreview(preview: PreviewSession): Promise<void> {
   await preview.device.queuePick(VOLUME_PATHS.largePhone);
   await preview.pressButton('Choose folder');
   await preview.waitForText(/^Indexing… [1-9]/);
-  await preview.typeQuery('size:>0 img');
+  // The root's own directories are indexed first, so these rows no longer change.
+  await preview.typeQuery('kind:folders !//*/*/');
   await page.waitForTimeout(IDLE_DELAY_MS);
   await printRenders(preview, 'Indexing', () => page.waitForTimeout(IDLE_DELAY_MS));
   await preview.waitUntilIndexed();
   await page.waitForTimeout(4 * IDLE_DELAY_MS);
 
-  await printKeystrokeDurations(preview, `Key to painted rows, CPU slowed ${CPU_SLOWDOWN}×`);
+  for (const slowdown of CPU_SLOWDOWNS) await printKeystrokeDurations(preview, slowdown);
 
   await preview.typeQuery('img_');
   await page.waitForTimeout(IDLE_DELAY_MS);

@@ -27,15 +27,11 @@ window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
 
 // A message posted from an animation frame arrives once that frame is painted.
 window.addEventListener(
-  'keydown',
+  'keypress',
   ({ timeStamp }) => {
     const channel = new MessageChannel();
     channel.port1.onmessage = () => window.keystrokeDurationsMs.push(performance.now() - timeStamp);
-    window.addEventListener(
-      'input',
-      () => requestAnimationFrame(() => channel.port2.postMessage(null)),
-      { once: true, capture: true },
-    );
+    requestAnimationFrame(() => channel.port2.postMessage(null));
   },
   { capture: true },
 );
